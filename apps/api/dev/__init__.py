@@ -1,0 +1,1 @@
+"""Development entry points and stand-ins. Nothing in the minuta package imports this one."""

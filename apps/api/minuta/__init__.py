@@ -1,0 +1,1 @@
+"""The API and workers of Minuta."""

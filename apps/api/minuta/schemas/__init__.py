@@ -1,0 +1,1 @@
+"""Marshmallow schemas: request validation, serialization and the source of openapi.json."""

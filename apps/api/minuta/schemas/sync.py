@@ -1,0 +1,71 @@
+from typing import Any
+
+from marshmallow import fields
+
+from minuta.models.base import RecordType, SyncedRecord
+from minuta.schemas.activities import ActivitySchema
+from minuta.schemas.base import ApiSchema, RecordSchema, ResponseSchema
+from minuta.schemas.companies import CompanySchema
+from minuta.schemas.contacts import ContactSchema
+from minuta.schemas.deals import DealSchema
+from minuta.schemas.fields import require_range
+from minuta.schemas.links import LinkSchema
+from minuta.schemas.meetings import MeetingSchema
+from minuta.schemas.next_steps import NextStepSchema
+from minuta.schemas.projects import ProjectSchema
+from minuta.schemas.summaries import SummarySchema
+from minuta.schemas.tasks import TaskSchema
+
+MAX_FEED_PAGE_SIZE = 1000
+MAX_SAFE_JSON_INTEGER = 2**53 - 1
+
+RECORD_SCHEMAS: dict[RecordType, RecordSchema] = {
+    RecordType.PROJECT: ProjectSchema(),
+    RecordType.TASK: TaskSchema(),
+    RecordType.DEAL: DealSchema(),
+    RecordType.COMPANY: CompanySchema(),
+    RecordType.CONTACT: ContactSchema(),
+    RecordType.LINK: LinkSchema(),
+    RecordType.MEETING: MeetingSchema(),
+    RecordType.SUMMARY: SummarySchema(),
+    RecordType.NEXT_STEP: NextStepSchema(),
+    RecordType.ACTIVITY: ActivitySchema(),
+}
+
+
+def get_component_name(schema: RecordSchema) -> str:
+    """Return the name of schema in openapi.json."""
+    return type(schema).__name__.removesuffix("Schema")
+
+
+class AnyRecord(fields.Field[SyncedRecord]):
+    """A record of any type, serialized by the schema of that type, or null."""
+
+    def __init__(self) -> None:
+        component_names = map(get_component_name, RECORD_SCHEMAS.values())
+        super().__init__(metadata={"anyOf": [*component_names, {"type": "null"}]})
+
+    def _serialize(
+        self, value: SyncedRecord | None, attr: str | None, obj: Any, **kwargs: Any
+    ) -> Any:
+        return RECORD_SCHEMAS[value.record_type].dump(value) if value else None
+
+
+class FeedQuerySchema(ApiSchema):
+    cursor = fields.Integer(load_default=0, validate=require_range(0, MAX_SAFE_JSON_INTEGER))
+    limit = fields.Integer(
+        load_default=MAX_FEED_PAGE_SIZE, validate=require_range(1, MAX_FEED_PAGE_SIZE)
+    )
+
+
+class ChangeSchema(ResponseSchema):
+    type = fields.Enum(RecordType, by_value=True)
+    id = fields.UUID()
+    version = fields.Integer()
+    record = AnyRecord()
+
+
+class FeedPageSchema(ResponseSchema):
+    changes = fields.List(fields.Nested(ChangeSchema))
+    cursor = fields.Integer()
+    has_more = fields.Boolean()

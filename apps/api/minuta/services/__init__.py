@@ -1,0 +1,1 @@
+"""Business rules and transactions. Every write goes through this package."""

@@ -1,0 +1,49 @@
+import hypothesis
+import pytest
+
+from dev.sandbox import create_sandbox
+from tests.support.api_client import create_signed_in_client
+
+hypothesis.settings.register_profile(
+    "seeded",
+    derandomize=True,
+    database=None,
+    deadline=None,
+    max_examples=50,
+    suppress_health_check=[hypothesis.HealthCheck.too_slow],
+)
+hypothesis.settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+def sandbox():
+    """One database per test process. Tests are isolated by having their own accounts."""
+    with create_sandbox() as created_sandbox:
+        yield created_sandbox
+
+
+@pytest.fixture(scope="session")
+def app(sandbox):
+    return sandbox.app
+
+
+@pytest.fixture(scope="session")
+def api_url(sandbox):
+    """The URL of a gunicorn process on the same database and Redis keys as app."""
+    with sandbox.run_api() as api:
+        yield api.url
+
+
+@pytest.fixture
+def client(app):
+    return create_signed_in_client(app)
+
+
+@pytest.fixture
+def other_client(app):
+    return create_signed_in_client(app)
+
+
+@pytest.fixture
+def anonymous_client(app):
+    return app.test_client()

@@ -1,0 +1,1 @@
+"""The demo account that `npm run dev` seeds."""

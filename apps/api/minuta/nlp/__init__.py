@@ -1,0 +1,1 @@
+"""Understanding of Portuguese, English and Spanish text. Imports neither Flask nor the database."""

@@ -1,0 +1,151 @@
+"""English date vocabulary. vocabulary.py describes the notation."""
+
+from minuta.nlp.dates.types import DayPeriod
+from minuta.nlp.dates.vocabulary import Rule, Unit, Vocabulary
+
+ENGLISH = Vocabulary(
+    relative_days={
+        "day before yesterday": -2,
+        "yesterday": -1,
+        "(later )?today": 0,
+        "tomorrow|tomorow|tommorr?ow|tmrw?|(next|following) day": 1,
+        "day after tomorrow": 2,
+    },
+    day_periods={
+        "morning": DayPeriod.MORNING,
+        "afternoon": DayPeriod.AFTERNOON,
+        "evening|night": DayPeriod.EVENING,
+    },
+    units={
+        "minutes?|mins?": Unit.MINUTE,
+        "hours?|hrs?|h": Unit.HOUR,
+        "days?": Unit.DAY,
+        "(business|working|work) ?days?": Unit.BUSINESS_DAY,
+        "weeks?|wks?": Unit.WEEK,
+        "fortnights?": Unit.FORTNIGHT,
+        "months?": Unit.MONTH,
+        "quarters?(?! of an)": Unit.QUARTER,
+        "years?|yrs?": Unit.YEAR,
+    },
+    quantities={
+        "an?|another": 1,
+        "(a )?half( an?)?": 0.5,
+        "(a )?quarter of an": 0.25,
+        "3 quarters of an": 0.75,
+        "a couple( of)?": 2,
+    },
+    named_hours={"(12 )?(noon|midday)|lunchtime": 12, "(12 )?midnight": 0},
+    named_minutes={"half": 30, "(a )?quarter": 15},
+    extra_months={"sept": 9},
+    extra_weekdays={"tues": 1, "weds": 2, "thurs?": 3},
+    words={
+        "this": "this|(the )?current",
+        "next": "(the |this )?(next|coming|upcoming|following)",
+        "every": "(every|each)( other)?",
+        "at": "at( around| about)?|@",
+        "to": " ?- ?| (to|till?|until) ",
+        "and": "and",
+        "of": "of",
+        "the_month": "(the )?month",
+        "and_a_half": "and a half",
+        "minute_separator": " (oh )?|-(?=[0-5][05] ?[ap])",
+        "clock_suffix": "o'? ?clock|sharp|h",
+        "preposition": "on|at|in|for|of|from|around|about|starting|the|this|next|coming|upcoming",
+        "deadline": "by|due|before|until|till|no later than",
+        "after": "after|from",
+        "before": "before|prior to|ahead of",
+        "duration_preposition": "for|of|lasting|about",
+        "function_word": (
+            "and|or|but|so|then|if|because|with|to|for|about|at|on|in|by|from|via|over|regarding"
+            "|the|a|an|i|we|you|he|she|they|it|that|this|next|every|is|works|would|will|please"
+            "|call|send|remind|meet|book|schedule|set|add|create|email|called|titled"
+        ),
+    },
+    templates={
+        Rule.RELATIVE_DAY: ["{relative_day}"],
+        Rule.WEEKDAY: ["{weekday}", "(?P<past>last|this past|previous) {weekday}"],
+        Rule.WEEKDAY_OF_WEEK: [
+            "{weekday},? (of |in )?{this_or_next} week",
+            "{this_or_next} week,? (on )?{weekday}",
+        ],
+        Rule.WEEKDAY_OF_MONTH: ["({day}|last) {weekday} (of|in) {month_reference}"],
+        Rule.WEEKEND: ["({this}|{next}|(over|on|at|by|for|before) the) weekend"],
+        Rule.START_OF_UNIT: [
+            "(early |sometime |(start|beginning) of )?{next} {calendar_unit}",
+            "(early|(start|beginning) of) {month}( {year})?",
+        ],
+        Rule.END_OF_UNIT: [
+            "end of (the |{this_or_next} )?{calendar_unit}",
+            "(end|last day) of {month_reference}( {year})?",
+            "(later |sometime )?this (?=week|month){calendar_unit}",
+            "(?<=by ){calendar_unit}[ -]end",
+        ],
+        Rule.DAY_OF_MONTH: [
+            "{weekday},? (the )?{ordinal_day}",
+            "{day} of ({this_or_next}|the) month",
+            "{this_or_next} month,? on the {day}",
+        ],
+        Rule.CALENDAR_DATE: [
+            "({weekday},? (the )?)?{day}( day)?( of |{separator}){month}({year_suffix})?",
+            "({weekday},? )?{month}( the |{separator}){day}({year_suffix})?",
+        ],
+        Rule.OFFSET: [
+            "(in|within|after) (about |the next )?{length}('? time)?",
+            "{length} (from now|later|(?P<past>ago))",
+            "{weekday},? {calendar_length} from (now|today)",
+            "{weekday},? in {calendar_length}",
+            "in {calendar_length}('? time)?,? (on )?{weekday}",
+            "{calendar_length} from (now|today),? (on )?{weekday}",
+        ],
+        Rule.NOW: ["right (now|away)|asap|as soon as (possible|\\w+ can)|immediately"],
+        Rule.CLOCK_TIME: [
+            "({at} ?)?{marked_clock}",
+            "{at} (?=[0-9:]+[ap]\\b){clock}",
+            "({at} )?{clock} (in the|at) {day_period}",
+            "({at} )?{minutes_after}( minutes?)? (past|after) {clock}",
+            "({at} )?(?=(a )?quarter|[0-9]+ min){minutes_before}( minutes?)? (to|till?) {clock}",
+            "{at} (?=(5|10|20|25) ){minutes_before} to (?![0-9:]+ ?[ap]\\.?m){clock}",
+        ],
+        Rule.TIME_RANGE: [
+            "{clock}{to}{marked_end_clock}",
+            "{marked_clock}{to}{end_clock}",
+            "between {clock} and {marked_end_clock}",
+        ],
+        Rule.DAY_PERIOD: ["((first thing |early |late )?in the|during the|at) {day_period}"],
+        Rule.DAY_PERIOD_TODAY: ["(later )?(this |to){day_period}"],
+        Rule.END_OF_DAY: ["end of (the )?(business |work ?)?day|eod|cob|close of business"],
+        Rule.RECURRENCE: [
+            "{every} ({weekday}|{day_period}|([0-9]+ )?{unit})",
+            "{weekday}s",
+            "{day} of {every} month",
+        ],
+    },
+    weak_templates={
+        Rule.DAY_OF_MONTH: [
+            "{weekday},? (the )?{day}",
+            "(on|at|for|{deadline}) (the )?{ordinal_day}",
+            "(on|for|{deadline}) the (?=[0-9]{2}){day}",
+            "(the (?=[0-9]{2}[a-z])|on (?=[0-9]+ at )){day}",
+        ],
+        Rule.NUMERIC_DATE: ["(on|{deadline}|{weekday}) {ambiguous_numeric_date}"],
+        Rule.NOW: ["(?<=[a-z] )(?<!for )now(?=[.!?]|$)"],
+        Rule.CLOCK_TIME: [
+            "({at}|around|before|until) ?{clock}",
+            "(by|for) (?=[0-9]{1,2} (15|30|45|today|tomorrow)){clock}",
+            "(?=(1[0-2]|[1-9]) (15|30|45)){clock}",
+            "{clock}(?=,? (tonight|(this|tomorrow) (morning|afternoon|evening)))",
+        ],
+        Rule.TIME_RANGE: ["(from|at) {clock}{to}{end_clock}", "between {clock} and {end_clock}"],
+        Rule.DAY_PERIOD: ["((?<=day )|(?<=days )|(?<=row )){day_period}s?"],
+        Rule.END_OF_DAY: ["end(?= of (this |next )?(tomorrow|[a-z]+day\\b))"],
+        Rule.RECURRENCE: ["(?<!the )(daily|weekly|monthly|yearly)", "everyday|{every} weekday"],
+    },
+    non_dates=[
+        "(i|we|you|they|he|she|it|that|which) (may|march)",
+        "may (be|have|need|not|want|take|also|well|get|go|come|work|help|change|seem)",
+        "(?<!on )(?<!by )(?<!next )(?<!this )(sat|sun)(?![.,]* (at )?[0-9])",
+        "24/7|black friday|cyber monday|the 1 (?=that|with|i |we )",
+        "^at the end of the day(?=,| it| we| you| i )",
+        "[0-9.,]+ (percent|dollars?|euros?|pounds?|thousand|million)",
+    ],
+)

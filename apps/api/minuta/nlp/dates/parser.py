@@ -1,0 +1,83 @@
+"""Finds dates and times in running text."""
+
+import datetime as dt
+from dataclasses import replace
+
+from minuta.languages import Language
+from minuta.nlp.dates.candidates import ADJACENT_GAPS, Candidate, find_candidates
+from minuta.nlp.dates.expression import Context, Expression
+from minuta.nlp.dates.grammar import get_grammar
+from minuta.nlp.dates.lengths import parse_length, shift_date
+from minuta.nlp.dates.locales import is_day_first
+from minuta.nlp.dates.resolution import resolve_expression
+from minuta.nlp.dates.schedule import combine_matches
+from minuta.nlp.dates.times import END_OF_DAY
+from minuta.nlp.dates.types import DateMatch
+from minuta.nlp.numbers import MASK_CHARACTER, normalize_text
+
+
+def find_dates(
+    text: str, language: Language, reference_time: dt.datetime, region: str | None
+) -> list[DateMatch]:
+    """Return the expressions in text, in order. A date and an adjacent time are one match.
+
+    reference_time is in the user's time zone, and so are the results. region (ISO 3166) decides
+    the order of day and month.
+    """
+    context = Context(get_grammar(language), reference_time, is_day_first(language, region))
+    normalized = normalize_text(text, language)
+    parts = find_parts(normalized.text, context)
+    matches = []
+    for match in combine_adjacent(parts, normalized.text):
+        start, end = normalized.get_source_span(match.start, match.end)
+        is_end_of_today = match.date is None and match.time == END_OF_DAY
+        date = reference_time.date() if is_end_of_today else match.date
+        matches.append(replace(match, start=start, end=end, date=date))
+    return matches
+
+
+def mask_dates(normalized_text: str, language: Language) -> str:
+    """Mask dates and times, so that their numbers are not read as amounts or durations."""
+    characters = list(normalized_text)
+    for candidate in find_candidates(normalized_text, get_grammar(language)):
+        length = candidate.end - candidate.start
+        characters[candidate.start : candidate.end] = MASK_CHARACTER * length
+    return "".join(characters)
+
+
+def find_parts(text: str, context: Context) -> list[DateMatch]:
+    candidates = find_candidates(text, context.grammar)
+    parts = [resolve_candidate(candidate, text, context) for candidate in candidates]
+    # Without its date, the time of "February 30 at 3pm" would be taken for today's.
+    has_invalid_date = None in parts
+    return [part for part in parts if part and (part.date or not has_invalid_date)]
+
+
+def resolve_candidate(candidate: Candidate, text: str, context: Context) -> DateMatch | None:
+    """Return the value of candidate, or None for a day that does not exist ("February 30")."""
+    span = candidate.start, candidate.end
+    try:
+        match = resolve_expression(candidate.rule, Expression(span, candidate.groups, context))
+    except ValueError:
+        return None
+    if match.date and (shift := candidate.shift):
+        length = parse_length(shift["length"], context.grammar, is_negative=bool(shift["past"]))
+        match = replace(match, date=shift_date(match.date, length))
+    return replace(match, is_deadline=bool(context.grammar.deadline.search(text, *span)))
+
+
+def combine_adjacent(parts: list[DateMatch], text: str) -> list[DateMatch]:
+    matches: list[DateMatch] = []
+    for part in parts:
+        if matches and is_continuation(matches[-1], part, text):
+            matches[-1] = combine_matches(matches[-1], part)
+        else:
+            matches.append(part)
+    return matches
+
+
+def is_continuation(previous: DateMatch, part: DateMatch, text: str) -> bool:
+    has_conflicting_dates = previous.date and part.date and previous.date != part.date
+    has_two_times = previous.has_clock_time and part.has_clock_time
+    is_adjacent = text[previous.end : part.start] in ADJACENT_GAPS
+    return is_adjacent and not has_conflicting_dates and not has_two_times

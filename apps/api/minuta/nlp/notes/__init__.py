@@ -1,0 +1,1 @@
+"""Turns a transcript into a summary and next steps. docs/meeting-notes.md describes the method."""

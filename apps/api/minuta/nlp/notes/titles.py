@@ -1,0 +1,43 @@
+"""Words a clause as the title of a task."""
+
+import re
+
+from minuta.nlp.notes.vocabulary.base import Vocabulary
+from minuta.nlp.notes.wording import (
+    capitalize_sentence,
+    list_content_words,
+    strip_trailing_markers,
+)
+
+MAX_TITLE_WORDS = 14
+# Below the length of the title column, whatever capitalization adds.
+MAX_TITLE_CHARACTERS = 160
+# A comma ends the title, unless it separates the short items of a list.
+TITLE_END = re.compile(r"[;:?!…] | [-–—] |\.\.\.|, (?!(?:\S+ ){0,2}(?:\S+, |(?:and|or|e|ou|y|o) ))")
+
+
+def build_title(infinitive: str, complement: str, context: str, vocabulary: Vocabulary) -> str:
+    """Join infinitive and complement. context is the preceding text, for resolving pronouns."""
+    complement = " ".join(complement.replace(" ,", ",").lstrip(", ").split())
+    complement = TITLE_END.split(complement, maxsplit=1)[0]
+    complement = " ".join(complement.split()[: MAX_TITLE_WORDS - 1])
+    complement = strip_trailing_markers(complement, vocabulary)
+    title = f"{infinitive} {complement}".strip()
+    for pattern, replacement in vocabulary.title_rewrites:
+        title = pattern.sub(replacement, title)
+    title = resolve_object(title, context, vocabulary)
+    return capitalize_sentence(title[:MAX_TITLE_CHARACTERS].strip())
+
+
+def resolve_object(title: str, context: str, vocabulary: Vocabulary) -> str:
+    """Turn "send it to Rui" into "send the quote to Rui" when context mentions a quote."""
+    missing_object = vocabulary.match_missing_object(title)
+    deliverables = vocabulary.deliverables.findall(context)
+    if not missing_object or not deliverables or vocabulary.deliverables.search(title):
+        return title
+    determiner, noun = deliverables[-1].split(maxsplit=1)
+    return f"{title.split()[0]} {determiner.lower()} {noun}{title[missing_object.end() :]}"
+
+
+def has_specific_object(title: str, vocabulary: Vocabulary) -> bool:
+    return bool(list_content_words(title.partition(" ")[2], vocabulary))

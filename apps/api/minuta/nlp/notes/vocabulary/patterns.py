@@ -1,0 +1,25 @@
+"""Regular expression fragments and builders that all languages share."""
+
+import re
+
+# Cues are matched on text in which each character of a date is replaced by DATE_MASK, so that a
+# cue can follow or contain a date without knowing the date grammar.
+DATE_MASK = "§"
+CLAUSE_START = rf"(?:^|(?<=[,;:–—{DATE_MASK}-] )|(?<=[¿¡]))"
+# One or two capitalized words. A transcript without capitals can only name someone first.
+NAME = r"(?P<name>(?-i:[A-ZÀ-Ý]\w+(?: [A-ZÀ-Ý]\w+)?)|^\w+)"
+WORD = r"\w+(?:['-]\w+)*"
+
+
+def split_words(text: str) -> frozenset[str]:
+    return frozenset(text.split())
+
+
+def join_alternatives(lines: str) -> str:
+    """Return an expression that matches any of lines, each of which is a regular expression."""
+    return "(?:" + "|".join(line.strip() for line in lines.strip().splitlines()) + ")"
+
+
+def compile_phrases(lines: str) -> re.Pattern[str]:
+    """Compile join_alternatives(lines) to match whole words in either case."""
+    return re.compile(rf"(?<![\w'-]){join_alternatives(lines)}(?![\w'-])", re.IGNORECASE)

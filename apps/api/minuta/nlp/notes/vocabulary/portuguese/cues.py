@@ -1,0 +1,85 @@
+"""The Portuguese constructions that introduce an action."""
+
+from minuta.nlp.notes.vocabulary.base import ActionKind, Cue, VerbForm
+from minuta.nlp.notes.vocabulary.patterns import CLAUSE_START, DATE_MASK, NAME, join_alternatives
+
+ADVERB = join_alternatives(rf"""
+    ainda|aí|depois|então|já|lá|logo|mesm[oa]|primeiro|só|também|por favor|{DATE_MASK}+
+""")
+CLITIC = r"(?:me|te|lhes?|nos|vos)"
+AUXILIARY = r"(?:tentar|ter (?:de|que)|precisar(?: de)?|tratar de|conseguir|poder|voltar a)"
+ADVERBS = rf"(?: {ADVERB}){{0,3}}"
+# The words that may separate a cue from its verb.
+GAP = rf"(?:-{CLITIC})?(?:,? (?:{ADVERB}|{CLITIC}|{AUXILIARY})){{0,4}},? "
+START = rf"{CLAUSE_START}(?:(?:e|mas|sim|ok|{ADVERB}) ){{0,3}}"
+# Many conjugated verbs are also nouns ("envio", "marca"), so an object has to follow.
+BEFORE_OBJECT = (
+    rf"(?=\w+(?:-(?!se)\w| {DATE_MASK}| (?:[oa]s?|uma?|aos?|às?|com|pr[oa]|para|d?isso|se)\b))"
+)
+IN_QUESTION = r"(?=[^?]{0,200}\?)"
+
+YOU = r"(?:vocês?|tu|cê|o senhor|a senhora)"
+ROLE = r"\w+(?:dor|dora|ista|eir[oa])|cliente|equip[ae]|time|jurídico|advogad[oa]|gerente|banco"
+SUBJECT = rf"(?:el[ae]|[oa] (?:{ROLE})|(?:{START}|(?:e|que) )(?:[oa] )?{NAME}){ADVERBS}"
+IN_CHARGE = r"(?:de|encarregad[oa] de|encarregue de|responsável por)"
+
+COMMITMENT = join_alternatives(rf"""
+    vou|irei|hei de|prometo|(?:fico|fiquei) {IN_CHARGE}|trato de|cuido de
+    (?:me encarrego|encarrego-me) de|(?:me comprometo|comprometo-me) a
+""")
+OFFER = r"(?:posso|consigo|devo|tenho (?:de|que)|preciso(?: de)?|deixa eu|deix[ae]-me)"
+REQUEST = join_alternatives(rf"""
+    podes|podias|poderias|consegues|vais|ficas {IN_CHARGE}|importas?-[ts]e de
+    {YOU}{ADVERBS} (?:podem?|poderiam?|podiam?|conseguem?|vai|vão|ficam? {IN_CHARGE})
+    (?:{START}|alguém |será que )(?:podem?|poderiam?|podiam?|conseguem?|dá pa?ra){IN_QUESTION}
+    não (?:te |se )?esque(?:ças?|çam|ce) de|peço-(?:te|lhe) para|favor
+""")
+PLAN = join_alternatives(rf"""
+    vamos|iremos|temos (?:de|que)|precisamos(?: de)?|fic[aá]mos de|decidimos|combin[aá]mos(?: de)?
+    (?:a gente|alguém){ADVERBS} (?:vai|precisa(?: de)?|tem (?:de|que))
+    é (?:preciso|necessário)|há que|falta|próximo passo é
+""")
+SUGGESTION = join_alternatives(rf"""
+    podemos|podíamos|poderíamos|devemos|devíamos|deveríamos|devias|convém|(?:era|seria) bom
+    (?:a gente|{YOU}) (?:pode|podia|deve|devia|deveria)|quero|queria|gostaria de|gostava de
+""")
+ASSIGNMENT = join_alternatives(rf"""
+    vai|vão|irá|irão|tem (?:de|que)|precisa(?: de)?|(?:fica|ficou) {IN_CHARGE}
+    (?:se encarrega|encarrega-se|trata|cuida) de
+""")
+
+CUES = [
+    Cue(ActionKind.COMMITMENT, VerbForm.INFINITIVE, COMMITMENT + GAP),
+    Cue(ActionKind.COMMITMENT, VerbForm.FIRST_PERSON, rf"(?:eu|te|lhes?){GAP}"),
+    Cue(ActionKind.COMMITMENT, VerbForm.FIRST_PERSON, rf"{START}(?:{BEFORE_OBJECT}|(?=\w+rei\b))"),
+    Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),
+    Cue(ActionKind.REQUEST, VerbForm.INFINITIVE, REQUEST + GAP),
+    Cue(
+        ActionKind.REQUEST,
+        VerbForm.SUBJUNCTIVE,
+        rf"(?:precis(?:o|amos)(?: de)?|quero|peço(?:-\w+)?|agradeço) que(?: {YOU})?{GAP}",
+    ),
+    Cue(ActionKind.REQUEST, VerbForm.IMPERATIVE, rf"(?:por favor|se faz favor|por gentileza){GAP}"),
+    Cue(ActionKind.REQUEST, VerbForm.SECOND_PERSON, rf"(?:tu{GAP}|{START}{IN_QUESTION})"),
+    Cue(ActionKind.INSTRUCTION, VerbForm.THIRD_PERSON, YOU + GAP),
+    Cue(
+        ActionKind.INSTRUCTION,
+        VerbForm.INFINITIVE,
+        rf"(?:(?:tens|{YOU} t[eê]m) (?:de|que)|(?:precisas|{YOU} precisam?)(?: de)?){GAP}",
+    ),
+    Cue(ActionKind.PLAN, VerbForm.INFINITIVE, PLAN + GAP),
+    Cue(ActionKind.PLAN, VerbForm.PLURAL_FUTURE, ""),
+    Cue(ActionKind.PLAN, VerbForm.PLURAL_PRESENT, "", needs_future_date=True),
+    Cue(ActionKind.PLAN, VerbForm.THIRD_PERSON, rf"a gente{GAP}", needs_future_date=True),
+    Cue(
+        ActionKind.ASSIGNMENT,
+        VerbForm.INFINITIVE,
+        rf"{SUBJECT} {ASSIGNMENT}{GAP}",
+        needs_listed_verb=True,
+    ),
+    Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, SUBJECT + GAP, needs_future_date=True),
+    Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, rf"(?:{START}|e )[oa] {NAME}{GAP}"),
+    Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, rf"{SUBJECT}{GAP}(?=\w+r(?:á|ão)\b)"),
+    Cue(ActionKind.SUGGESTION, VerbForm.INFINITIVE, SUGGESTION + GAP, needs_listed_verb=True),
+    Cue(ActionKind.INSTRUCTION, VerbForm.IMPERATIVE, rf"{START}(?:(?:me|nos) |{BEFORE_OBJECT})"),
+]

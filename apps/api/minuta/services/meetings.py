@@ -1,9 +1,11 @@
 """Writes to meetings."""
 
-from functools import partial
+from sqlalchemy import delete
 
-from minuta.config import get_settings
+from minuta.extensions import db
+from minuta.models.audio_upload import AudioUpload
 from minuta.models.meeting import Meeting, MeetingStatus
+from minuta.services import audio_files
 from minuta.services.deletion import delete_record
 from minuta.services.meeting_status import change_status
 from minuta.services.records import Fields, create_record, update_record
@@ -25,10 +27,24 @@ def update_meeting(transaction: WriteTransaction, meeting: Meeting, fields: Fiel
 
 def delete_meeting(transaction: WriteTransaction, meeting: Meeting) -> None:
     """Delete meeting with its audio, transcript, summary and next steps."""
-    delete_record(transaction, meeting)
+    audio_paths = _delete_incomplete_uploads(meeting)
     if meeting.audio_path:
-        audio_file = get_settings().audio_directory / meeting.audio_path
-        transaction.run_after_commit(partial(audio_file.unlink, missing_ok=True))
+        audio_paths.append(meeting.audio_path)
+    paths = [
+        *map(audio_files.resolve_audio_path, audio_paths),
+        *audio_files.list_parts_directories(meeting),
+        audio_files.get_playback_file(meeting),
+    ]
+    audio_files.delete_paths_after_commit(transaction, paths)
+    delete_record(transaction, meeting)
+
+
+def _delete_incomplete_uploads(meeting: Meeting) -> list[str]:
+    """Return the audio_path of each deleted upload. Its client can send it again from offset 0."""
+    statement = delete(AudioUpload).filter_by(
+        owner_id=meeting.owner_id, meeting_id=meeting.id, is_complete=False
+    )
+    return list(db.session.scalars(statement.returning(AudioUpload.audio_path)))
 
 
 def _apply_client_status(

@@ -1,0 +1,18 @@
+from celery import shared_task
+
+from minuta.services.audio_uploads import delete_abandoned_uploads
+from minuta.services.processing_jobs import RUN_JOB_TASK, requeue_jobs
+
+
+@shared_task(name=RUN_JOB_TASK)
+def run_next_job() -> None:
+    # Every worker imports this module, but only speech workers have the speech packages.
+    from minuta.services import processing_stages
+
+    processing_stages.run_next_job()
+
+
+@shared_task(name="maintenance.requeue_processing")
+def requeue_processing() -> None:
+    requeue_jobs()
+    delete_abandoned_uploads()

@@ -1,0 +1,41 @@
+"""Transcribes the clips that services/voice_clips.py queues. Only speech workers import this."""
+
+from io import BytesIO
+from uuid import UUID
+
+import numpy as np
+
+from minuta.adapters import get_adapters
+from minuta.extensions import db
+from minuta.services.vocabulary import list_recent_names
+from minuta.services.voice_clips import VoiceReply, pop_clip, send_reply
+from minuta.speech.decoding import decode_audio
+from minuta.speech.errors import SpeechError
+from minuta.speech.types import SAMPLE_RATE
+
+# A minute, with a second of tolerance for the app's timer.
+MAX_CLIP_SECONDS = 61
+# A shorter clip is an accidental tap, for which Whisper would invent a word.
+MIN_CLIP_SECONDS = 0.5
+
+
+def reply_to_clip(owner_id: UUID, clip_id: str) -> None:
+    clip = pop_clip(clip_id)
+    if clip is None:
+        return
+    reply = VoiceReply()
+    try:
+        reply = VoiceReply(text=_transcribe_clip(owner_id, clip))
+    except SpeechError as error:
+        reply = VoiceReply(error_code=error.code, error_detail=str(error))
+    finally:
+        send_reply(clip_id, reply)
+
+
+def _transcribe_clip(owner_id: UUID, clip: bytes) -> str:
+    samples = np.concatenate(list(decode_audio(BytesIO(clip), MAX_CLIP_SECONDS)))
+    if len(samples) < MIN_CLIP_SECONDS * SAMPLE_RATE:
+        return ""
+    vocabulary = list_recent_names(owner_id)
+    db.session.close()
+    return get_adapters().speech_engine.transcribe_clip(samples, vocabulary)

@@ -1,0 +1,1 @@
+"""Turns audio into text with speaker labels. Only workers import the model adapters."""

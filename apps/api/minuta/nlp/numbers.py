@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from text_to_num import Token, find_numbers
+from text_to_num import Token, find_numbers  # type: ignore[import-untyped]
 
 from minuta.languages import Language
 from minuta.nlp.text import fold_text
@@ -28,9 +28,11 @@ LITERAL_WORD_PATTERN = re.compile(
     r"""
     (?: \b(?:segunda|quarta|quinta|sexta)s?                 # Portuguese weekdays
       | \b(?:quarto|cuarto)                                 # a quarter of an hour
+      | \bpor[ ]ci?ento                                     # percent
       | [0-9]o?(?:[ ]de[ ]|[ /-])dez                        # December
       | (?:[0-9]|\b(?:point|virgula|coma)[ ][a-z]+|\b(?:meio|medio|half(?:[ ]a)?))[ ]?
-        (?:thousand|mil|[mb]il(?:lions?|hao|hoes|lon|lones)|mil[ ]mil(?:hoes|lones))   # a scale
+        (?:thousand|mil|[mb]il(?:lions?|hao|hoes|lon|lones))   # a scale
+      | (?<=[0-9][ ]mil[ ])mil(?:hoes|lones)                # the second word of a scale
     )\b
     """,
     re.VERBOSE,
@@ -54,7 +56,7 @@ class SourceToken(Token):  # type: ignore[misc]  # text2num ships no type inform
 
     def __init__(self, match: re.Match[str], is_literal: bool) -> None:
         self.start, self.end = match.span()
-        self.word = ACCENTED_WORDS.get(match[0], match[0])
+        self.word = get_recognized_spelling(match)
         self.is_literal = is_literal
 
     def text(self) -> str:
@@ -78,6 +80,16 @@ def normalize_text(text: str, language: Language) -> NormalizedText:
         source_spans += [(start, end)] * len(replacement)
         position = end
     return NormalizedText("".join(parts), source_spans)
+
+
+def get_recognized_spelling(token: re.Match[str]) -> str:
+    # text2num panics on text that has no UTF-8 encoding, such as an unpaired surrogate.
+    if not token[0].isascii():
+        return ";"
+    # It reads a Spanish "segundo" as the unit of time, except after "décimo" or "vigésimo".
+    if token[0] == "segundo" and not token.string.endswith("imo ", 0, token.start()):
+        return "segunda"
+    return ACCENTED_WORDS.get(token[0], token[0])
 
 
 def mask_match(match: re.Match[str]) -> str:

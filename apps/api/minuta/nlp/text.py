@@ -13,7 +13,7 @@ def fold_text(text: str) -> str:
 
 @lru_cache(maxsize=1024)
 def fold_character(character: str) -> str:
-    base, *marks = unicodedata.normalize("NFKD", character)
+    base, *marks = list(unicodedata.normalize("NFKD", character))
     # "½" and "ﬁ" decompose into several base characters, and no single one is equivalent.
     if not all(map(unicodedata.combining, marks)):
         return character

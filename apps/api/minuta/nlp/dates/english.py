@@ -48,9 +48,9 @@ ENGLISH = Vocabulary(
         "of": "of",
         "the_month": "(the )?month",
         "and_a_half": "and a half",
-        "minute_separator": " (oh )?|-(?=[0-5][05] ?[ap])",
+        "minute_separator": " (?![0-9]+[ -](min|hour))(oh )?|-(?=15|30|45)",
         "clock_suffix": "o'? ?clock|sharp|h",
-        "preposition": "on|at|in|for|of|from|around|about|starting|the|this|next|coming|upcoming",
+        "preposition": "on|at|for|of|from|around|about|starting|(in )?the|{next}",
         "deadline": "by|due|before|until|till|no later than",
         "after": "after|from",
         "before": "before|prior to|ahead of",
@@ -63,7 +63,7 @@ ENGLISH = Vocabulary(
     },
     templates={
         Rule.RELATIVE_DAY: ["{relative_day}"],
-        Rule.WEEKDAY: ["{weekday}", "(?P<past>last|this past|previous) {weekday}"],
+        Rule.WEEKDAY: ["(this )?{weekday}", "(?P<past>last|this past|previous) {weekday}"],
         Rule.WEEKDAY_OF_WEEK: [
             "{weekday},? (of |in )?{this_or_next} week",
             "{this_or_next} week,? (on )?{weekday}",
@@ -81,7 +81,7 @@ ENGLISH = Vocabulary(
             "(?<=by ){calendar_unit}[ -]end",
         ],
         Rule.DAY_OF_MONTH: [
-            "{weekday},? (the )?{ordinal_day}",
+            "(this )?{weekday},? (the )?{ordinal_day}",
             "{day} of ({this_or_next}|the) month",
             "{this_or_next} month,? on the {day}",
         ],
@@ -104,7 +104,7 @@ ENGLISH = Vocabulary(
             "({at} )?{clock} (in the|at) {day_period}",
             "({at} )?{minutes_after}( minutes?)? (past|after) {clock}",
             "({at} )?(?=(a )?quarter|[0-9]+ min){minutes_before}( minutes?)? (to|till?) {clock}",
-            "{at} (?=(5|10|20|25) ){minutes_before} to (?![0-9:]+ ?[ap]\\.?m){clock}",
+            "{at} (?=2[05] ){minutes_before} to (?![0-9:]+ ?[ap]\\.?m){clock}",
         ],
         Rule.TIME_RANGE: [
             "{clock}{to}{marked_end_clock}",
@@ -116,14 +116,15 @@ ENGLISH = Vocabulary(
         Rule.END_OF_DAY: ["end of (the )?(business |work ?)?day|eod|cob|close of business"],
         Rule.RECURRENCE: [
             "{every} ({weekday}|{day_period}|([0-9]+ )?{unit})",
-            "{weekday}s",
+            "(?=[a-z]+days){weekday}s",
             "{day} of {every} month",
         ],
     },
     weak_templates={
         Rule.DAY_OF_MONTH: [
             "{weekday},? (the )?{day}",
-            "(on|at|for|{deadline}) (the )?{ordinal_day}",
+            "{ordinal_day}(?=,? at [0-9])",
+            "(on|for|{deadline}) (the |(?=[0-9]{2}|[4-9])){ordinal_day}",
             "(on|for|{deadline}) the (?=[0-9]{2}){day}",
             "(the (?=[0-9]{2}[a-z])|on (?=[0-9]+ at )){day}",
         ],
@@ -132,11 +133,12 @@ ENGLISH = Vocabulary(
         Rule.CLOCK_TIME: [
             "({at}|around|before|until) ?{clock}",
             "(by|for) (?=[0-9]{1,2} (15|30|45|today|tomorrow)){clock}",
+            "((?<=day )|(?<=tomorrow ))by {clock}",
             "(?=(1[0-2]|[1-9]) (15|30|45)){clock}",
             "{clock}(?=,? (tonight|(this|tomorrow) (morning|afternoon|evening)))",
         ],
         Rule.TIME_RANGE: ["(from|at) {clock}{to}{end_clock}", "between {clock} and {end_clock}"],
-        Rule.DAY_PERIOD: ["((?<=day )|(?<=days )|(?<=row )){day_period}s?"],
+        Rule.DAY_PERIOD: ["((?<=day )|(?<=days )|(?<=tomorrow )){day_period}s?"],
         Rule.END_OF_DAY: ["end(?= of (this |next )?(tomorrow|[a-z]+day\\b))"],
         Rule.RECURRENCE: ["(?<!the )(daily|weekly|monthly|yearly)", "everyday|{every} weekday"],
     },
@@ -144,8 +146,8 @@ ENGLISH = Vocabulary(
         "(i|we|you|they|he|she|it|that|which) (may|march)",
         "may (be|have|need|not|want|take|also|well|get|go|come|work|help|change|seem)",
         "(?<!on )(?<!by )(?<!next )(?<!this )(sat|sun)(?![.,]* (at )?[0-9])",
-        "24/7|black friday|cyber monday|the 1 (?=that|with|i |we )",
+        "24/7|black friday|cyber monday|(next|coming) (weeks|months|years)",
         "^at the end of the day(?=,| it| we| you| i )",
-        "[0-9.,]+ (percent|dollars?|euros?|pounds?|thousand|million)",
+        "[0-9.,]{1,20} (percent|dollars?|euros?|pounds?|thousand|million)",
     ],
 )

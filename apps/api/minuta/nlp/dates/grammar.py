@@ -68,7 +68,7 @@ SHARED_TEMPLATES = {
 
 SHARED_NON_DATES = [
     r"[a-z]{0,2}[$€£] ?[0-9][0-9.,]*",
-    r"[0-9.,]{1,20} ?[€%]",
+    r"[0-9.,]{1,20} ?[€%k]",
     r"(v|version|versao|release|build) ?[0-9]+(\.[0-9]+)+",
     r"\+[0-9][0-9 ()-]{6,18}[0-9]{2}",
 ]
@@ -173,7 +173,7 @@ def build_clock_template(group_prefix: str) -> str:
     hour = f"(?P<{group_prefix}hour>{{named_hour}}|2[0-4]|[01]?[0-9])"
     separator = "((: ?|[.h])(?=[0-5][0-9])|{minute_separator})"
     minute = f"(?P<{group_prefix}minute>{{minutes}})(:[0-5][0-9]| ?min(ut[eo]s)?|m)?"
-    meridiem = rf"( (?=[ap]\.? ?m))?(?P<{group_prefix}meridiem>[ap])(\. ?m\.?| ?m)?"
+    meridiem = rf"( (?=[ap]\.? ?m\b))?(?P<{group_prefix}meridiem>[ap])(\. ?m\.?| ?m)?"
     return f"{hour}({separator}{minute})?( ?{{clock_suffix}})?({meridiem})?"
 
 

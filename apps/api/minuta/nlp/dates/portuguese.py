@@ -157,9 +157,12 @@ PORTUGUESE = Vocabulary(
         "{ordinal_weekday} (semana|quinzena|pergunta|questao|coisa|pessoa|clausula|posicao|vista)",
         "(?<!ate )(?<!para )(a|1|minha|nossa|sua) {ordinal_weekday}(?![ -]feira| que vem| as? )",
         "(?<!na )(ter|dom)(?![.,]+ ?[0-9])|[0-9]+ seg",
+        "(por|durante|duracao( de)?) [0-9]{1,2} ?h[0-9]{0,2}",
         "(bom|por|ao) dia|hoje em dia|boa (tarde|noite)|bom {end} de semana|1 (mar|set|marco) de",
+        # "um" and "uma" are articles in "ligar a um cliente".
+        "(?<!daqui )a 1 (?!({function_word}|hora|menos|hoje|amanha)\\b)[a-z]{4,}",
         # "as" is the article before a plural noun: "as duas propostas".
         "as [0-9]+ (?!horas|minutos|menos|antes|depois|apos|tod[ao]s|[a-z]+mos\\b)[a-z]{3,}s",
-        "[0-9.,]+ (por cento|reais|euros?|dolares|mil|milhoes)",
+        "[0-9.,]{1,20} (por cento|reais|euros?|dolares|mil|milhoes)",
     ],
 )

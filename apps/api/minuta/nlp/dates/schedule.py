@@ -8,7 +8,7 @@ from functools import reduce
 from typing import Protocol
 
 from minuta.nlp.dates.times import apply_day_period
-from minuta.nlp.dates.types import DateMatch, Schedule
+from minuta.nlp.dates.types import DateMatch, DayPeriod, Schedule
 
 # "Tonight at 1" and "today at midnight" are on the next calendar day.
 NIGHT_END = dt.time(4)
@@ -35,18 +35,28 @@ def merge_matches(matches: list[DateMatch], reference_time: dt.datetime) -> Sche
     def get_rank(match: DateMatch) -> tuple[bool, bool, bool]:
         return (match.date or today) < today, not match.is_deadline, not match.has_clock_time
 
-    merged = reduce(combine_matches, sorted(matches, key=get_rank))
-    date = select_date(merged, reference_time)
-    return Schedule(date, merged.time, merged.end_time, merged.is_recurring)
+    ranked_matches = sorted(matches, key=get_rank)
+    date = next((match.date for match in ranked_matches if match.date), None)
+    same_day_matches = [match for match in ranked_matches if match.date in (None, date)]
+    merged = move_past_time_forward(reduce(combine_matches, same_day_matches), reference_time)
+    return Schedule(
+        date=merged.date or today,
+        time=merged.time,
+        end_time=merged.end_time,
+        is_recurring=any(match.is_recurring for match in matches),
+    )
 
 
-def select_date(match: DateMatch, reference_time: dt.datetime) -> dt.date:
+def move_past_time_forward(match: DateMatch, reference_time: dt.datetime) -> DateMatch:
+    """Return the upcoming reading of a time that has passed today, if match allows one."""
     today = reference_time.date()
-    if match.time is None or match.time >= dt.time(reference_time.hour, reference_time.minute):
-        return match.date or today
-    if match.date is None or (match.date == today and match.time < NIGHT_END):
-        return today + dt.timedelta(days=1)
-    return match.date
+    current_time = dt.time(reference_time.hour, reference_time.minute)
+    if match.date not in (None, today) or match.time is None or match.time >= current_time:
+        return match
+    if match.date is None or match.time < NIGHT_END:
+        return replace(match, date=today + dt.timedelta(days=1))
+    # "Today at 9", said after 09:00, is 21:00.
+    return apply_day_period(match, DayPeriod.AFTERNOON)
 
 
 def combine_matches(first: DateMatch, second: DateMatch) -> DateMatch:

@@ -13,7 +13,7 @@ SPANISH = Vocabulary(
     },
     day_periods={
         "madrugada": DayPeriod.EARLY_MORNING,
-        "manana( temprano)?|temprano": DayPeriod.MORNING,
+        "manana( temprano)?|temprano|1th hora": DayPeriod.MORNING,
         "tarde": DayPeriod.AFTERNOON,
         "noche": DayPeriod.EVENING,
     },
@@ -49,7 +49,7 @@ SPANISH = Vocabulary(
         "of": "del?",
         "the_month": "mes",
         "and_a_half": "y medi[ao]",
-        "minute_separator": "( horas?)? (y|con) | (?=(15|30|45)(?! de [a-z]{3}))",
+        "minute_separator": "( horas?)? (y|con(?= [0-5][05])) | (?=(15|30|45)(?! de [a-z]{3}))",
         "clock_suffix": "(horas?|hrs?|hs?)( en punto)?|en punto",
         "preposition": "en|el|las?|a partir|del?|desde|para|al?|{this}|{next}",
         "deadline": "hasta|antes|a mas tardar|como (muy )?tarde",
@@ -123,7 +123,7 @@ SPANISH = Vocabulary(
             "{marked_clock}{to}{end_clock}",
             "entre las? {clock} y (las? |el )?{end_clock}",
         ],
-        Rule.DAY_PERIOD: ["((por|en|de|a|durante) la|de(?! manana)) {day_period}"],
+        Rule.DAY_PERIOD: ["((por|en|de|a|durante) la|de(?! manana)|a(?= 1th)) {day_period}"],
         Rule.DAY_PERIOD_TODAY: ["esta (misma )?{day_period}"],
         Rule.END_OF_DAY: ["({end} del?|(finalizar|terminar|acabar) el) dia|{end} de la jornada"],
         Rule.RECURRENCE: [
@@ -152,6 +152,6 @@ SPANISH = Vocabulary(
         # "las" is the article before a plural noun: "a las dos empresas".
         "las [0-9]+ (?!horas|menos|antes|despues|tod[ao]s|[a-z]+mos\\b)[a-z]{2,}[ao]s",
         "las [0-9]+ [a-z]+(ones|ades)",
-        "[0-9.,]+ (por ciento|pesos|euros?|dolares|mil|millones)",
+        "[0-9.,]{1,20} (por ciento|pesos|euros?|dolares|mil|millones)",
     ],
 )

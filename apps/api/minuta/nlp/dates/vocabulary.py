@@ -2,7 +2,7 @@
 
 Every string is a regular expression over normalized text (see minuta.nlp.numbers): lower case,
 no accents, single spaces, and digits for number words, so "uma hora" reads "1 hora".
-A {name} in a template is a placeholder that grammar.py defines.
+A {name} in a template is a placeholder, defined in words or in grammar.py.
 """
 
 from dataclasses import dataclass
@@ -57,7 +57,7 @@ class Vocabulary:
     named_minutes: dict[str, int]
     extra_months: dict[str, int]
     extra_weekdays: dict[str, int]
-    # Placeholders of this language. grammar.py lists those that every language must define.
+    # Placeholders of this language, for its own templates and for the shared ones in grammar.py.
     words: dict[str, str]
     templates: dict[Rule, list[str]]
     # These count only beside another expression, before punctuation or before {function_word}:

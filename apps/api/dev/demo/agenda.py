@@ -19,7 +19,7 @@ PLANNING_DAY_OFFSET = -7
 def create_open_tasks(
     transaction: WriteTransaction, clock: DemoClock, customers: Customers
 ) -> None:
-    alder, rio, norte = customers.alder, customers.rio, customers.norte
+    alder, rio, prado = customers.alder, customers.rio, customers.prado
     tasks: list[Fields] = [
         {
             "title": "Review the contract",
@@ -37,8 +37,8 @@ def create_open_tasks(
         {
             "title": "Call Lucía about the northern depots",
             "due_at": clock.get_time(0, 16, 30),
-            "deal_id": norte.deal.id,
-            "contact_id": norte.contact.id,
+            "deal_id": prado.deal.id,
+            "contact_id": prado.contact.id,
         },
         {
             "title": "Share the driver list",
@@ -91,7 +91,7 @@ def create_upcoming_meetings(
         "title": "Site visit",
         "starts_at": clock.get_time(1, 14, 30),
         "duration_min": 90,
-        "location": "Norte Fresco warehouse, Vigo",
+        "location": "Prado Logística warehouse, Vigo",
     }
     pilot_planning = {
         "title": "Pilot planning",
@@ -99,7 +99,7 @@ def create_upcoming_meetings(
         "project_id": customers.rio.project.id,
     }
     create_customer_meeting(transaction, clock, customers.alder, renewal_review)
-    create_customer_meeting(transaction, clock, customers.norte, site_visit)
+    create_customer_meeting(transaction, clock, customers.prado, site_visit)
     create_customer_meeting(transaction, clock, customers.rio, pilot_planning)
 
 

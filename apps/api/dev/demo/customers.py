@@ -34,14 +34,14 @@ class Customer:
 class Customers:
     alder: Customer
     rio: Customer
-    norte: Customer
+    prado: Customer
 
 
 def create_customers(transaction: WriteTransaction, clock: DemoClock) -> Customers:
     return Customers(
         alder=_create_alder_foods(transaction, clock),
         rio=_create_rio_cargo(transaction, clock),
-        norte=_create_norte_fresco(transaction, clock),
+        prado=_create_prado_logistica(transaction, clock),
     )
 
 
@@ -82,7 +82,7 @@ def _create_rio_cargo(transaction: WriteTransaction, clock: DemoClock) -> Custom
                 "phone": "+55 11 91234-5678",
                 "notes": "Head of operations. Prefers calls in Portuguese, after 14:00.",
             },
-            {"full_name": "Beatriz Lima", "email": "beatriz@riocargo.example"},
+            {"full_name": "Tiago Nunes", "email": "tiago@riocargo.example"},
         ],
         deals=[
             _build_deal(
@@ -97,18 +97,18 @@ def _create_rio_cargo(transaction: WriteTransaction, clock: DemoClock) -> Custom
     )
 
 
-def _create_norte_fresco(transaction: WriteTransaction, clock: DemoClock) -> Customer:
+def _create_prado_logistica(transaction: WriteTransaction, clock: DemoClock) -> Customer:
     return _create_customer(
         transaction,
         clock,
-        company={"name": "Norte Fresco", "domain": "nortefresco.example"},
+        company={"name": "Prado Logística", "domain": "pradologistica.example"},
         contacts=[
             {
                 "full_name": "Lucía Prado",
-                "email": "lucia@nortefresco.example",
+                "email": "lucia@pradologistica.example",
                 "phone": "+34 612 345 678",
             },
-            {"full_name": "Diego Muñoz", "email": "diego@nortefresco.example"},
+            {"full_name": "Diego Muñoz", "email": "diego@pradologistica.example"},
         ],
         deals=[
             _build_deal("Northern depots", DealStage.QUALIFIED, "31000", "EUR", clock.get_date(60)),

@@ -1,3 +1,4 @@
+from collections import Counter
 from datetime import datetime, timedelta
 
 import pytest
@@ -42,3 +43,13 @@ def test_few_activities_are_recent(demo_client):
 
     recent_count = sum(datetime.fromisoformat(item["at"]) > threshold for item in activities)
     assert 3 <= recent_count <= 6
+
+
+def test_meetings_are_scheduled_or_ready(demo_client):
+    statuses = Counter(meeting["status"] for meeting in demo_client.list_synced_records("meeting"))
+
+    assert statuses == {"scheduled": 3, "ready": 2}
+
+
+def test_both_ready_meetings_have_next_steps(demo_client):
+    assert len({step["meetingId"] for step in demo_client.list_synced_records("next_step")}) == 2

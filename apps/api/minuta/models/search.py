@@ -5,15 +5,18 @@ which PostgreSQL keeps current. They are added to the tables and not to the mapp
 loading or saving a record never transfers them. Migration 0000 defines fold_text.
 """
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 
-from sqlalchemy import Column, ColumnElement, Computed, Index, Text, func
+from sqlalchemy import Column, ColumnElement, Computed, Index, Text, func, null
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 
 from minuta.models.base import SyncedRecord
 from minuta.models.company import Company
 from minuta.models.contact import Contact
 from minuta.models.deal import Deal
+from minuta.models.inbox_item import InboxItem
 from minuta.models.meeting import Meeting
 from minuta.models.project import Project
 from minuta.models.summary import Summary
@@ -31,6 +34,10 @@ class SearchColumns:
     # As the user wrote them.
     display_title: InstrumentedAttribute[str]
     display_details: ColumnElement[str]
+
+
+def split_characters(text: ColumnElement[str]) -> ColumnElement[Sequence[str]]:
+    return func.string_to_array(text, null(), type_=ARRAY(Text))
 
 
 def _add_folded_column(name: str, *sources: TextAttribute) -> Column[str]:
@@ -69,9 +76,20 @@ SEARCH_COLUMNS: dict[type[SyncedRecord], SearchColumns] = {
     Deal: _add_search_columns(Deal.name, Deal.notes),
     Company: _add_search_columns(Company.name, Company.domain, Company.notes),
     Contact: _add_search_columns(Contact.full_name, Contact.email, Contact.phone, Contact.notes),
+    InboxItem: _add_search_columns(
+        InboxItem.subject, InboxItem.sender, InboxItem.body, InboxItem.sender_address
+    ),
 }
 SUMMARY_SEARCH_TEXT = _add_folded_column("search_text", Summary.text)
 SEGMENT_SEARCH_TEXT = _add_folded_column("search_text", TranscriptSegment.text)
 
 # The other tables hold little enough text per owner to be scanned, which keeps their writes fast.
 _add_trigram_index(SEGMENT_SEARCH_TEXT)
+_add_trigram_index(SEARCH_COLUMNS[InboxItem].text)
+# For queries that have no trigram, such as "Q3" or "R&D".
+Index(
+    "ix_transcript_segments_search_characters",
+    TranscriptSegment.owner_id,
+    split_characters(SEGMENT_SEARCH_TEXT),
+    postgresql_using="gin",
+)

@@ -15,12 +15,19 @@ from sqlalchemy import ColumnElement, Select, and_, func, select, text, true
 from minuta.extensions import db
 from minuta.models.base import RecordType, SyncedRecord
 from minuta.models.meeting import Meeting
-from minuta.models.search import SEARCH_COLUMNS, SEGMENT_SEARCH_TEXT, SUMMARY_SEARCH_TEXT
+from minuta.models.search import (
+    SEARCH_COLUMNS,
+    SEGMENT_SEARCH_TEXT,
+    SUMMARY_SEARCH_TEXT,
+    split_characters,
+)
 from minuta.models.summary import Summary
 from minuta.models.transcript import TranscriptSegment
 from minuta.services.search_snippets import build_snippet
 
 MAX_HITS_PER_GROUP = 20
+# pg_trgm ignores every character that is not a letter or a digit.
+TRIGRAM = re.compile(r"[^\W_]{3}")
 
 
 @dataclass(frozen=True)
@@ -98,14 +105,17 @@ def _find_transcript_hits(owner_id: UUID, terms: Sequence[str]) -> list[SearchHi
     matching_meeting_ids = select(TranscriptSegment.meeting_id).where(
         TranscriptSegment.owner_id == owner_id, is_match
     )
+    if not any(map(TRIGRAM.search, terms)):
+        matching_meeting_ids = matching_meeting_ids.where(_match_segment_characters(terms))
     # Choosing the meetings first lets PostgreSQL stop at one match in each for a common term,
     # and use the trigram index for a rare one.
     meetings = (
         _select_recent_meetings(owner_id).where(Meeting.id.in_(matching_meeting_ids)).subquery()
     )
+    # IS TRUE rules out the trigram index, which is slower than reading one meeting's segments.
     first_segment = (
         select(TranscriptSegment.text, TranscriptSegment.start_ms)
-        .where(TranscriptSegment.meeting_id == meetings.c.id, is_match)
+        .where(TranscriptSegment.meeting_id == meetings.c.id, is_match.is_(true()))
         .order_by(TranscriptSegment.segment_index)
         .limit(1)
         .lateral()
@@ -142,6 +152,11 @@ def _select_recent_meetings(owner_id: UUID) -> Select[UUID, str, datetime]:
 def _match_terms(folded_column: ColumnElement[str], terms: Sequence[str]) -> ColumnElement[bool]:
     patterns = [f"%{_escape_wildcards(term)}%" for term in terms]
     return and_(*(folded_column.like(func.fold_text(pattern)) for pattern in patterns))
+
+
+def _match_segment_characters(terms: Sequence[str]) -> ColumnElement[bool]:
+    characters = split_characters(func.fold_text("".join(terms)))
+    return split_characters(SEGMENT_SEARCH_TEXT).contains(characters)
 
 
 def _escape_wildcards(term: str) -> str:

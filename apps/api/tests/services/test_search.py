@@ -74,6 +74,15 @@ def test_field_is_searchable(client, record_type, fields, query):
     assert [group["type"] for group in list_groups(client, query)] == [record_type]
 
 
+@pytest.mark.parametrize("query", ["lucia", "delivery", "northern"])
+def test_inbox_item_is_searchable(client, query):
+    client.create_record(
+        "/inbox", sender="Lucía Prado", subject="Delivery", body="Do you cover the northern depots?"
+    )
+
+    assert [group["type"] for group in list_groups(client, query)] == ["inbox_item"]
+
+
 def test_terms_may_occur_in_different_fields(client):
     task = client.create_task(title="Review the contract", notes="Check clause 9")
 

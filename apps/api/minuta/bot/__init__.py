@@ -1,1 +1,1 @@
-"""The meeting bot. Only browser.py, page.py and capture.py import Playwright."""
+"""The meeting bot. Only the bot worker may import browser.py, which loads Playwright."""

@@ -56,6 +56,19 @@ class JoinTarget:
     url: str
     bot_name: str
 
+    def check_navigation(self, url: str) -> BotFailure | None:
+        """Return None when the tab may navigate to url, or else the failure that ends the bot."""
+        destination, start = urlsplit(url), urlsplit(self.url)
+        if (destination.scheme, destination.netloc) == (start.scheme, start.netloc):
+            return None
+        hostname = destination.hostname or ""
+        is_default_https = destination.scheme == "https" and destination.port is None
+        if is_default_https and self.platform.has_host(hostname):
+            return None
+        if hostname in self.platform.sign_in_hosts:
+            return BotFailure.SIGN_IN_REQUIRED
+        return BotFailure.BLOCKED
+
 
 def parse_https_link(call_url: str) -> SplitResult | None:
     """Return the parts of call_url, or None unless it is an https URL with a host."""

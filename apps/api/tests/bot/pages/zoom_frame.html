@@ -1,0 +1,2 @@
+<!doctype html>
+<iframe id="webclient" src="zoom.html"></iframe>

@@ -21,6 +21,7 @@ DEFAULT_VARIABLES = {
     "MAILBOX_ENCRYPTION_KEY": "development-mailbox-key-not-for-production",
     "AUDIO_DIRECTORY": str(DATA_DIRECTORY / "audio"),
     "ALLOWED_ORIGINS": "http://localhost:8082,http://127.0.0.1:8082",
+    "OAUTH_REDIRECT_URIS": "minuta://oauth,http://localhost:8082/oauth",
     "ALLOWED_PRIVATE_MAIL_HOSTS": "localhost",
     "SMTP_URL": "smtp://127.0.0.1:8025",
     "MAIL_FROM": "Minuta <no-reply@minuta.example>",

@@ -8,6 +8,7 @@ from flask_smorest import Api
 from sqlalchemy import URL, make_url
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from minuta.adapters import Adapters
 from minuta.config import Settings
 from minuta.extensions import db, jwt, limiter, migrate
 from minuta.jobs.celery import create_celery
@@ -16,6 +17,7 @@ from minuta.redis_client import REDIS_TIMEOUTS, create_redis_client
 from minuta.routes import BLUEPRINTS
 from minuta.routes.error_handlers import register_error_handlers
 from minuta.routes.sockets import register_sockets
+from minuta.schemas.drafts import document_draft_payloads
 from minuta.schemas.errors import ErrorResponseSchema
 from minuta.schemas.sync import RECORD_SCHEMAS, get_component_name
 
@@ -26,7 +28,7 @@ class MinutaApi(Api):  # type: ignore[misc]
     ERROR_SCHEMA = ErrorResponseSchema
 
 
-def create_app(settings: Settings) -> Flask:
+def create_app(settings: Settings, adapters: Adapters) -> Flask:
     app = Flask("minuta")
     app.config.from_mapping(_build_flask_config(settings))
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
@@ -39,6 +41,7 @@ def create_app(settings: Settings) -> Flask:
     jwt.init_app(app)
     limiter.init_app(app)
     CORS(app, origins=settings.allowed_origins, expose_headers=["Date", "Retry-After"], max_age=600)
+    app.extensions["adapters"] = adapters
     app.extensions["redis"] = create_redis_client(settings.redis_url)
     app.extensions["celery"] = create_celery(app, settings)
 
@@ -58,6 +61,7 @@ def _create_api(app: Flask) -> MinutaApi:
     # Some record types appear only in the change feed, so no route would document them.
     for schema in RECORD_SCHEMAS.values():
         api.spec.components.schema(get_component_name(schema), schema=schema)
+    document_draft_payloads(api.spec)
     for blueprint in BLUEPRINTS:
         api.register_blueprint(blueprint)
     return api
@@ -67,6 +71,9 @@ def _build_flask_config(settings: Settings) -> dict[str, Any]:
     return {
         "SETTINGS": settings,
         "SECRET_KEY": settings.secret_key,
+        # The only cookie holds the CSRF token of the hosted pages.
+        "SESSION_COOKIE_SAMESITE": "Lax",
+        "SESSION_COOKIE_SECURE": settings.public_url.startswith("https://"),
         "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
         "SQLALCHEMY_DATABASE_URI": build_database_url(settings.database_url),
         "SQLALCHEMY_ENGINE_OPTIONS": {

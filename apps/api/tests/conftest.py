@@ -4,6 +4,8 @@ import pytest
 from dev.sandbox import create_sandbox
 from tests.support.api_client import create_signed_in_client
 
+pytest_plugins = ["tests.support.mail"]
+
 hypothesis.settings.register_profile(
     "seeded",
     derandomize=True,

@@ -8,12 +8,24 @@ from flask import Flask, g
 
 from minuta.config import Settings
 
-TASK_MODULES = ["minuta.jobs.maintenance"]
+TASK_MODULES = [
+    "minuta.jobs.bots",
+    "minuta.jobs.drafts",
+    "minuta.jobs.mail",
+    "minuta.jobs.maintenance",
+    "minuta.jobs.meetings",
+    "minuta.jobs.voice",
+]
 
 # A task runs on the queue that its name starts with, so a long meeting delays no voice clip.
 QUEUE_NAMES = ["meetings", "voice", "bots", "mail", "maintenance"]
 
 PERIODIC_TASKS = {
+    "maintenance.dispatch_bots": timedelta(seconds=10),
+    "maintenance.requeue_processing": timedelta(seconds=30),
+    "maintenance.expire_drafts": timedelta(minutes=1),
+    "maintenance.schedule_mail_syncs": timedelta(minutes=2),
+    "maintenance.create_deal_alerts": timedelta(minutes=15),
     "maintenance.delete_expired_rows": timedelta(hours=1),
 }
 

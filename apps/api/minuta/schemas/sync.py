@@ -8,11 +8,14 @@ from minuta.schemas.base import ApiSchema, RecordSchema, ResponseSchema
 from minuta.schemas.companies import CompanySchema
 from minuta.schemas.contacts import ContactSchema
 from minuta.schemas.deals import DealSchema
+from minuta.schemas.drafts import AssistantDraftSchema
 from minuta.schemas.fields import require_range
+from minuta.schemas.inbox import InboxItemSchema
 from minuta.schemas.links import LinkSchema
 from minuta.schemas.meetings import MeetingSchema
 from minuta.schemas.next_steps import NextStepSchema
 from minuta.schemas.projects import ProjectSchema
+from minuta.schemas.speakers import SpeakerSchema
 from minuta.schemas.summaries import SummarySchema
 from minuta.schemas.tasks import TaskSchema
 
@@ -29,6 +32,9 @@ RECORD_SCHEMAS: dict[RecordType, RecordSchema] = {
     RecordType.MEETING: MeetingSchema(),
     RecordType.SUMMARY: SummarySchema(),
     RecordType.NEXT_STEP: NextStepSchema(),
+    RecordType.SPEAKER: SpeakerSchema(),
+    RecordType.INBOX_ITEM: InboxItemSchema(),
+    RecordType.ASSISTANT_DRAFT: AssistantDraftSchema(),
     RecordType.ACTIVITY: ActivitySchema(),
 }
 

@@ -22,13 +22,13 @@ def create_task(transaction: WriteTransaction, fields: Fields) -> Task:
     step = find_record(transaction.owner.id, NextStep, step_id) if step_id else None
     if step:
         return _convert_next_step(transaction, step, fields)
-    return create_record(transaction, Task, _add_derived_fields(transaction, fields))
+    return create_record(transaction, Task, add_derived_fields(transaction, fields))
 
 
 def update_task(transaction: WriteTransaction, task: Task, fields: Fields) -> Task:
     is_completion = task.status is TaskStatus.OPEN and fields.get("status") is TaskStatus.DONE
     verb = ActivityVerb.COMPLETED if is_completion else ActivityVerb.UPDATED
-    return update_record(transaction, task, _add_derived_fields(transaction, fields), verb)
+    return update_record(transaction, task, add_derived_fields(transaction, fields), verb)
 
 
 def _convert_next_step(transaction: WriteTransaction, step: NextStep, fields: Fields) -> Task:
@@ -43,7 +43,7 @@ def _convert_next_step(transaction: WriteTransaction, step: NextStep, fields: Fi
         "assignee_contact_id": step.assignee_contact_id,
         "due_date": None if "due_at" in fields else step.suggested_due,
     }
-    task_fields = _add_derived_fields(transaction, {**inherited_fields, **fields})
+    task_fields = add_derived_fields(transaction, {**inherited_fields, **fields})
     task = create_record(transaction, Task, task_fields)
     copy_links(transaction, meeting, task)
     step.state = NextStepState.CONVERTED
@@ -51,7 +51,7 @@ def _convert_next_step(transaction: WriteTransaction, step: NextStep, fields: Fi
     return task
 
 
-def _add_derived_fields(transaction: WriteTransaction, fields: Fields) -> Fields:
+def add_derived_fields(transaction: WriteTransaction, fields: Fields) -> Fields:
     """Complete the pairs (due_date, due_at) and (status, completed_at).
 
     Both halves of a pair are always written together, so the per-field merge cannot combine

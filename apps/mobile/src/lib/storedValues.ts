@@ -1,0 +1,47 @@
+import type { KeyValueStorage } from '../device/storage';
+
+export type StoredValue<Value> = {
+  read: () => Value | undefined;
+  write: (value: Value) => void;
+  remove: () => void;
+};
+
+/** Values under one key prefix. Writing one of them does not rewrite the others. */
+export type StoredCollection<Value> = {
+  read: (key: string) => Value | undefined;
+  readAll: () => Value[];
+  write: (key: string, value: Value) => void;
+  remove: (key: string) => void;
+  clear: () => void;
+};
+
+export function createStoredValue<Value>(
+  storage: Pick<KeyValueStorage, 'getString' | 'set' | 'remove'>,
+  key: string,
+): StoredValue<Value> {
+  return {
+    read() {
+      const json = storage.getString(key);
+      return json === undefined ? undefined : (JSON.parse(json) as Value);
+    },
+    write: (value) => storage.set(key, JSON.stringify(value)),
+    remove: () => storage.remove(key),
+  };
+}
+
+export function createStoredCollection<Value>(
+  storage: KeyValueStorage,
+  name: string,
+): StoredCollection<Value> {
+  const prefix = `${name}/`;
+  const getEntry = (key: string) => createStoredValue<Value>(storage, prefix + key);
+  const listStorageKeys = () => storage.getAllKeys().filter((key) => key.startsWith(prefix));
+
+  return {
+    read: (key) => getEntry(key).read(),
+    readAll: () => listStorageKeys().map((key) => JSON.parse(storage.getString(key)!) as Value),
+    write: (key, value) => getEntry(key).write(value),
+    remove: (key) => getEntry(key).remove(),
+    clear: () => listStorageKeys().forEach((key) => storage.remove(key)),
+  };
+}

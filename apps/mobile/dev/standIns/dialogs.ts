@@ -1,0 +1,5 @@
+import type { Dialogs } from '../../src/device/dialogs';
+
+export const browserDialogs: Dialogs = {
+  requestConfirmation: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+};

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+type Props = {
+  children: ReactNode;
+  /** Scrolls sideways from edge to edge of the screen, instead of wrapping. */
+  isScrollable?: boolean;
+};
+
+export function ChipRow({ children, isScrollable }: Props) {
+  if (!isScrollable) return <View style={[styles.row, styles.wrapped]}>{children}</View>;
+
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View style={[styles.row, styles.inset]}>{children}</View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: theme.spacing.sm },
+  wrapped: { flexWrap: 'wrap' },
+  inset: { paddingHorizontal: theme.spacing.lg },
+}));

@@ -1,0 +1,39 @@
+import { ScrollView } from 'react-native';
+
+import { CardList } from './CardList';
+import { Icon, type IconName } from './Icon';
+import { ListItem } from './ListItem';
+import { Sheet } from './Sheet';
+
+export type MenuAction = {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  isDestructive?: boolean;
+};
+
+type Props = { title: string; actions: MenuAction[]; onClose: () => void };
+
+export function MenuSheet({ title, actions, onClose }: Props) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <ScrollView>
+        <CardList>
+          {actions.map(({ label, icon, onPress, isDestructive }) => (
+            <ListItem
+              key={label}
+              title={label}
+              titleColor={isDestructive ? 'danger' : 'text'}
+              leading={<Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
+              onPress={() => {
+                onClose();
+                // iOS would present a share sheet or file picker on this sheet, and close both.
+                requestAnimationFrame(() => onPress());
+              }}
+            />
+          ))}
+        </CardList>
+      </ScrollView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { ToastHost } from './ToastHost';
+
+type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
+
+/** What TabScreen and StackScreen share: the header, the status bars under it and toasts. */
+export function ScreenFrame({ header, children, footer }: Props) {
+  return (
+    <View style={styles.screen}>
+      <View style={styles.header}>{header}</View>
+      <View style={styles.content}>
+        {children}
+        <ToastHost />
+      </View>
+      {footer}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme, runtime) => ({
+  screen: { flex: 1, backgroundColor: theme.colors.background },
+  header: { paddingTop: runtime.insets.top, backgroundColor: theme.colors.header },
+  content: { flex: 1 },
+}));

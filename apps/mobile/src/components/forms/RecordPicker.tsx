@@ -1,0 +1,126 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LinkableType, RecordReference } from '../../api/types';
+import { useCreateNamedRecord } from '../../hooks/useCreateNamedRecord';
+import { useRecords } from '../../hooks/useRecords';
+import { sortItems } from '../../lib/collections';
+import { MAX_NAME_LENGTH } from '../../lib/fieldSchemas';
+import { getRecordTitle } from '../../lib/records';
+import { containsAllTerms, foldText, splitSearchTerms } from '../../lib/text';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
+import { SearchBox } from '../SearchBox';
+import { SectionedList } from '../SectionedList';
+import { Sheet } from '../Sheet';
+import { RecordOption } from './RecordOption';
+
+type Props<Type extends LinkableType> = {
+  title: string;
+  types: readonly [Type, ...Type[]];
+  selectedId?: string | null;
+  excludedIds?: readonly string[];
+  /** An option that is not a record, such as "Me" or "No link". */
+  extraOption?: { label: string; onSelect: () => void };
+  onSelect: (reference: RecordReference<Type>) => void;
+  /** Also called when an option is selected. */
+  onClose: () => void;
+};
+
+/** A searchable sheet for choosing a record of one of types, or creating one by name. */
+export function RecordPicker<Type extends LinkableType>({
+  title,
+  types,
+  selectedId,
+  excludedIds,
+  extraOption,
+  onSelect,
+  onClose,
+}: Props<Type>) {
+  const { t } = useTranslation();
+  const createNamedRecord = useCreateNamedRecord();
+  const [type, setType] = useState(types[0]);
+  const [query, setQuery] = useState('');
+  const records = useRecords<LinkableType>(type);
+  const name = query.trim();
+
+  const sortedRecords = useMemo(
+    () => sortItems(records, (record) => foldText(getRecordTitle(record))),
+    [records],
+  );
+  const terms = splitSearchTerms(query);
+  const matches = sortedRecords.filter(
+    (record) =>
+      !excludedIds?.includes(record.id) && containsAllTerms(getRecordTitle(record), terms),
+  );
+  const hasExactMatch = matches.some(
+    (record) => foldText(getRecordTitle(record)) === foldText(name),
+  );
+
+  function selectRecord(id: string): void {
+    onClose();
+    onSelect({ type, id });
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose} isFullHeight>
+      {types.length > 1 && (
+        <ChipRow>
+          {types.map((option) => (
+            <Chip
+              key={option}
+              role="tab"
+              label={t(`records.types.${option as LinkableType}`)}
+              isSelected={option === type}
+              onPress={() => setType(option)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <SearchBox
+        value={query}
+        placeholder={t('forms.searchOrCreate')}
+        maxLength={MAX_NAME_LENGTH}
+        onChangeText={setQuery}
+      />
+      {name !== '' && !hasExactMatch && (
+        <Button
+          variant="secondary"
+          icon="add"
+          label={t('forms.createNamed', { name })}
+          onPress={() => selectRecord(createNamedRecord(type, name))}
+        />
+      )}
+      {name === '' && extraOption && (
+        <Button
+          variant="secondary"
+          label={extraOption.label}
+          onPress={() => {
+            onClose();
+            extraOption.onSelect();
+          }}
+        />
+      )}
+      <SectionedList
+        sections={[{ key: 'options', items: matches }]}
+        contentContainerStyle={{ padding: 0 }}
+        renderItem={(record) => (
+          <RecordOption
+            record={record}
+            isSelected={record.id === selectedId}
+            onPress={() => selectRecord(record.id)}
+          />
+        )}
+        ListEmptyComponent={
+          name === '' ? (
+            <AppText color="textSecondary" isCentered>
+              {t('forms.noOptions')}
+            </AppText>
+          ) : null
+        }
+      />
+    </Sheet>
+  );
+}

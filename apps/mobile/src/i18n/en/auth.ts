@@ -1,0 +1,16 @@
+export const auth = {
+  tagline: 'From meeting to next step.',
+  signIn: 'Sign in',
+  signInTitle: 'Welcome back',
+  signUp: 'Create account',
+  signUpTitle: 'Create your account',
+  goToSignUp: 'New here? Create an account',
+  goToSignIn: 'I already have an account',
+  name: 'Your name',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 8 characters',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  expired: 'Please sign in again. Your unsent changes and recordings are safe on this phone.',
+};

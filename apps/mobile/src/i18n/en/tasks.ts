@@ -1,0 +1,9 @@
+export const tasks = {
+  add: 'Add task',
+  markDone: 'Done',
+  reopen: 'Reopen',
+  completed: 'Task completed',
+  highPriority: 'High priority',
+  overdueSince: 'Overdue since {{when}}',
+  overdueSinceYesterday: 'Overdue since yesterday',
+};

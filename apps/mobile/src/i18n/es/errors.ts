@@ -1,0 +1,35 @@
+import type * as en from '../en';
+
+export const errors: typeof en.errors = {
+  offline: 'No tienes conexión. Revisa la red e inténtalo de nuevo.',
+  unknown: 'Algo salió mal. Inténtalo de nuevo.',
+  codes: {
+    invalid_credentials: 'Correo o contraseña incorrectos.',
+    rate_limited: 'Demasiados intentos. Espera unos minutos e inténtalo de nuevo.',
+    service_unavailable: 'Minuta no está disponible ahora. Inténtalo en un momento.',
+    validation_failed: 'Hay datos que corregir.',
+    payload_too_large: 'Es demasiado grande para enviarlo.',
+    not_found: 'Esto ya no existe.',
+    record_deleted: 'Esto se eliminó en otro dispositivo.',
+    step_already_converted: 'Este paso ya es una tarea.',
+    notes_conflict: 'Estas notas se cambiaron después en otro dispositivo.',
+  },
+  fields: {
+    required: 'Campo obligatorio.',
+    invalid: 'Revisa este valor.',
+    too_long: 'El texto es demasiado largo.',
+    too_short: 'Usa al menos 8 caracteres.',
+    out_of_range: 'Este valor está fuera del límite.',
+    not_found: 'Esto ya no existe. Elige otro.',
+    email_taken: 'Ya existe una cuenta con este correo.',
+    wrong_password: 'Contraseña incorrecta.',
+    invalid_email: 'Escribe un correo como nombre@empresa.com.',
+    invalid_phone: 'Escribe el número completo, con su prefijo.',
+    invalid_domain: 'Escribe un sitio como empresa.com.',
+    invalid_url: 'Escribe un enlace, como https://meet.google.com/…',
+    invalid_currency: 'Elige una moneda.',
+    invalid_amount: 'Escribe un importe como 1.234,56.',
+    ambiguous_amount: '¿Miles o decimales? Quita el separador o usa dos decimales.',
+    negative_amount: 'El importe no puede ser negativo.',
+  },
+};

@@ -1,0 +1,11 @@
+import type * as en from '../en';
+
+export const tasks: typeof en.tasks = {
+  add: 'Añadir tarea',
+  markDone: 'Completar',
+  reopen: 'Reabrir',
+  completed: 'Tarea completada',
+  highPriority: 'Prioridad alta',
+  overdueSince: 'Vencida desde {{when}}',
+  overdueSinceYesterday: 'Vencida desde ayer',
+};

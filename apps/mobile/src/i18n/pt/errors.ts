@@ -1,0 +1,35 @@
+import type * as en from '../en';
+
+export const errors: typeof en.errors = {
+  offline: 'Você está sem conexão. Verifique a rede e tente de novo.',
+  unknown: 'Algo deu errado. Tente de novo.',
+  codes: {
+    invalid_credentials: 'E-mail ou senha incorretos.',
+    rate_limited: 'Muitas tentativas. Aguarde alguns minutos e tente de novo.',
+    service_unavailable: 'O Minuta está indisponível no momento. Tente de novo em breve.',
+    validation_failed: 'Alguns dados precisam de correção.',
+    payload_too_large: 'Isso é grande demais para enviar.',
+    not_found: 'Isso não existe mais.',
+    record_deleted: 'Isso foi excluído em outro dispositivo.',
+    step_already_converted: 'Este passo já virou tarefa.',
+    notes_conflict: 'Estas notas foram alteradas depois em outro dispositivo.',
+  },
+  fields: {
+    required: 'Campo obrigatório.',
+    invalid: 'Confira este valor.',
+    too_long: 'Texto longo demais.',
+    too_short: 'Use pelo menos 8 caracteres.',
+    out_of_range: 'Este valor está fora do limite.',
+    not_found: 'Isso não existe mais. Escolha outro.',
+    email_taken: 'Já existe uma conta com este e-mail.',
+    wrong_password: 'Senha incorreta.',
+    invalid_email: 'Digite um e-mail como nome@empresa.com.',
+    invalid_phone: 'Digite o número completo, com DDD ou código do país.',
+    invalid_domain: 'Digite um site como empresa.com.',
+    invalid_url: 'Digite um link, como https://meet.google.com/…',
+    invalid_currency: 'Escolha uma moeda.',
+    invalid_amount: 'Digite um valor como 1.234,56.',
+    ambiguous_amount: 'Milhares ou decimais? Tire o separador ou use duas casas decimais.',
+    negative_amount: 'O valor não pode ser negativo.',
+  },
+};

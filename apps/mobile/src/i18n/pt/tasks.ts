@@ -1,0 +1,11 @@
+import type * as en from '../en';
+
+export const tasks: typeof en.tasks = {
+  add: 'Adicionar tarefa',
+  markDone: 'Concluir',
+  reopen: 'Reabrir',
+  completed: 'Tarefa concluída',
+  highPriority: 'Prioridade alta',
+  overdueSince: 'Atrasada desde {{when}}',
+  overdueSinceYesterday: 'Atrasada desde ontem',
+};

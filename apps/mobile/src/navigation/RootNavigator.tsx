@@ -1,0 +1,30 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useUnistyles } from 'react-native-unistyles';
+import { useStore } from 'zustand';
+
+import { linking } from './linking';
+import { SignedInNavigator } from './SignedInNavigator';
+import { SignedOutNavigator } from './SignedOutNavigator';
+import { useAppServices } from '../hooks/useAppServices';
+import { AccountContext } from '../state/contexts';
+
+export function RootNavigator() {
+  const { colors } = useUnistyles().theme;
+  const account = useStore(useAppServices().authStore, (state) => state.account);
+  const navigationTheme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+
+  return (
+    <NavigationContainer linking={linking} theme={navigationTheme}>
+      {account ? (
+        <AccountContext value={account}>
+          <SignedInNavigator />
+        </AccountContext>
+      ) : (
+        <SignedOutNavigator />
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,84 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { startAccount, type Account } from './account';
+import type { AppEnvironment } from './appEnvironment';
+import { buildBearerHeader, readResponse } from '../api/client';
+import type { Schemas, Tokens, User } from '../api/types';
+import { createStoredValue } from '../lib/storedValues';
+import { clearCache } from '../sync/recordCache';
+import { createSession } from '../sync/session';
+
+type AuthState = {
+  account: Account | null;
+  /** The address of the account whose login the server ended. */
+  expiredEmail: string | null;
+  signIn: (credentials: Schemas['Credentials']) => void;
+  /** Keeps the account's queued edits and recordings for its next sign-in. */
+  signOut: () => void;
+};
+
+export type AuthStore = StoreApi<AuthState>;
+
+export function createAuthStore(environment: AppEnvironment): AuthStore {
+  const { apiUrl, publicApi, device, storage, signal } = environment;
+  const storedUser = createStoredValue<User>(storage, 'user');
+  const storedTokens = createStoredValue<Tokens>(device.storage.secrets, 'tokens');
+  const openAccountStorage = (user: User) => device.storage.openStorage(`account-${user.id}`);
+
+  function openAccount(user: User, tokens: Tokens): Account {
+    const session = createSession({
+      apiUrl,
+      device,
+      storage: openAccountStorage(user),
+      user,
+      tokens,
+      onRefresh: storedTokens.write,
+      onExpiry: () => closeAccount(user.email),
+    });
+    session.store.subscribe((state, previousState) => {
+      if (state.user !== previousState.user && !session.signal.aborted)
+        storedUser.write(state.user);
+    });
+    return startAccount(session, environment);
+  }
+
+  function closeAccount(expiredEmail: string | null): void {
+    const session = store.getState().account?.session;
+    if (!session) return;
+    session.close();
+    storedUser.remove();
+    storedTokens.remove();
+    clearCache(session.storage);
+    store.setState({ account: null, expiredEmail });
+  }
+
+  function restoreAccount(): Account | null {
+    const user = storedUser.read();
+    const tokens = storedTokens.read();
+    return user && tokens ? openAccount(user, tokens) : null;
+  }
+
+  const store: AuthStore = createStore((set, get) => ({
+    account: restoreAccount(),
+    expiredEmail: null,
+    signIn({ user, ...tokens }) {
+      closeAccount(null);
+      // The server may have been restored from a backup, which invalidates an earlier cursor.
+      clearCache(openAccountStorage(user));
+      storedTokens.write(tokens);
+      storedUser.write(user);
+      set({ account: openAccount(user, tokens), expiredEmail: null });
+    },
+    signOut() {
+      const tokens = get().account?.session.authentication.getTokens();
+      if (!tokens) return;
+      closeAccount(null);
+      const headers = buildBearerHeader(tokens.refreshToken);
+      // Offline, the login expires on the server instead; its tokens are already deleted here.
+      readResponse(publicApi.POST('/auth/logout', { headers })).catch(() => undefined);
+    },
+  }));
+
+  signal.addEventListener('abort', () => store.getState().account?.session.close());
+  return store;
+}

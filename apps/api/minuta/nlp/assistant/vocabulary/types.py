@@ -1,0 +1,94 @@
+"""What each language's vocabulary provides. The examples are from english.py."""
+
+from collections.abc import Mapping
+from dataclasses import dataclass
+
+from minuta.nlp.assistant.phrases import Phrases
+
+
+@dataclass(frozen=True, kw_only=True)
+class TaskVocabulary:
+    cues: Phrases  # "create a task", "remind me"
+    indirect_cues: Phrases  # "don't forget"
+    obligations: Phrases  # "I have to"
+    verbs: Phrases  # "call", "review"
+    containers: Phrases  # "to my to-do list"
+    title_connectors: Phrases  # "to", "about"
+    assignments: Phrases  # "assign it to"
+    priorities: Mapping[str, Phrases]  # By TaskPriority value. The first that matches wins.
+
+
+@dataclass(frozen=True, kw_only=True)
+class MeetingVocabulary:
+    cues: Phrases  # "schedule a call"
+    verbless_cues: Phrases  # "lunch with"
+    nouns: Phrases  # "meeting", "lunch"
+    noun_phrases: Phrases  # "team meeting"
+    containers: Phrases  # "on my calendar"
+    link_markers: Phrases  # "the link is"
+    location_markers: Phrases  # "location"
+    location_prepositions: Phrases  # "at the"
+    location_nouns: Phrases  # "office"
+    location_terminators: Phrases  # "with", "about"
+
+
+@dataclass(frozen=True, kw_only=True)
+class EmailVocabulary:
+    cues: Phrases  # "send an e-mail"
+    channels: Phrases  # "by e-mail"
+    verbs: Phrases  # "send", "write"
+    fillers: Phrases  # "a quick e-mail", before or after the recipients
+    recipient_markers: Phrases  # "to"
+    recipient_separators: Phrases  # "and"
+    possessives: Phrases  # "my"
+    subject_markers: Phrases  # "with the subject"
+    trailing_subject_markers: Phrases  # The subset that is unlikely to be part of a body
+    topic_markers: Phrases  # "about"
+    purposes: Phrases  # "thanking him"
+    body_markers: Phrases  # "saying"
+    clause_markers: Phrases  # "that", which starts the body only directly after the recipients
+    spoken_at_sign: str  # "at", in "ana at alder dot com"
+    spoken_dot: str
+
+
+@dataclass(frozen=True, kw_only=True)
+class DealVocabulary:
+    nouns: Phrases  # "deal"
+    verbs: Phrases  # "move", "update"
+    target_markers: Phrases  # "to", "as"
+    date_markers: Phrases  # "until"
+    doubts: Phrases  # "maybe"
+    outcomes: Mapping[str, Phrases]  # By DealStage value. They need no target marker: "we won"
+    stages: Mapping[str, Phrases]  # By DealStage value
+    value_markers: Phrases  # "worth"
+    relative_changes: Phrases  # "increase ... by"
+    close_markers: Phrases  # "expected close"
+
+
+@dataclass(frozen=True, kw_only=True)
+class Vocabulary:
+    function_words: frozenset[str]
+    generic_words: frozenset[str]  # Too common in record names to identify one: "renewal"
+    ambiguous_given_names: frozenset[str]  # Also ordinary words: "Will", "Bill"
+    honorifics: Phrases  # "Dr"
+    affiliations: Phrases  # "from", in "Ana from Alder"
+    project_nouns: Phrases
+    filing_prepositions: Phrases  # "under the", in "under the Depot project"
+
+    preambles: Phrases  # "please", "can you"
+    closings: Phrases  # "thanks"
+    conjunctions: Phrases  # "and then"
+    questions: Phrases  # "what", "show"
+    negations: Phrases  # "don't"
+    cancellations: Phrases  # "delete", "cancel"
+    reports: Phrases  # "sent", "scheduled"
+    other_requests: Phrases  # What the assistant cannot do: "reschedule", "create a contact"
+
+    creation_verbs: Phrases  # "schedule a", which a title leaves out
+    title_markers: Phrases  # "called"
+    dangling_words: Phrases  # "and", which cannot end a title
+
+    task: TaskVocabulary
+    meeting: MeetingVocabulary
+    email: EmailVocabulary
+    deal: DealVocabulary

@@ -1,7 +1,9 @@
 """Logins and their access and refresh tokens."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
 from flask_jwt_extended import create_access_token, create_refresh_token
@@ -12,6 +14,7 @@ from minuta.errors import UnauthorizedError
 from minuta.extensions import db, socketio
 from minuta.models.login import Login, SocketConnection
 from minuta.models.user import User
+from minuta.services.transactions import WriteTransaction
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=60)
@@ -67,8 +70,11 @@ def end_login(login_id: UUID) -> None:
     _end_logins(Login.id == login_id)
 
 
-def end_user_logins(user_id: UUID, kept_login_id: UUID | None = None) -> None:
-    _end_logins((Login.user_id == user_id) & Login.id.is_distinct_from(kept_login_id))
+def end_user_logins(transaction: WriteTransaction, kept_login_id: UUID | None = None) -> None:
+    """End the owner's logins, except kept_login_id, when transaction commits."""
+    is_owned = Login.user_id == transaction.owner.id
+    socket_ids = _delete_logins(is_owned & Login.id.is_distinct_from(kept_login_id))
+    transaction.run_after_commit(partial(_disconnect_sockets, socket_ids))
 
 
 def end_expired_logins() -> None:
@@ -80,11 +86,20 @@ def end_all_logins() -> None:
 
 
 def _end_logins(condition: ColumnElement[bool]) -> None:
-    """Delete the logins that match condition and disconnect their sockets."""
+    socket_ids = _delete_logins(condition)
+    db.session.commit()
+    _disconnect_sockets(socket_ids)
+
+
+def _delete_logins(condition: ColumnElement[bool]) -> Sequence[str]:
+    """Delete the logins that match condition, and return the ids of their sockets."""
     query = select(SocketConnection.socket_id).join(Login).where(condition)
     socket_ids = db.session.scalars(query).all()
     db.session.execute(delete(Login).where(condition))
-    db.session.commit()
+    return socket_ids
+
+
+def _disconnect_sockets(socket_ids: Sequence[str]) -> None:
     for socket_id in socket_ids:
         socketio.server.disconnect(socket_id)
 

@@ -72,7 +72,12 @@ def create_done_tasks(
         ("Book the venue", customers.rio.project, clock.get_time(-1, 15, 40)),
     ]
     for title, project, completed_at in completions:
-        fields = {"title": title, "project_id": project.id, "updated_at": created_at}
+        fields = {
+            "title": title,
+            "status": TaskStatus.OPEN,
+            "project_id": project.id,
+            "updated_at": created_at,
+        }
         task = create_task(transaction, fields)
         update_task(transaction, task, {"status": TaskStatus.DONE, "updated_at": completed_at})
 

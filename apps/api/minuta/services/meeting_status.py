@@ -4,6 +4,7 @@ from functools import partial
 
 from minuta.models.activity import ActivityVerb
 from minuta.models.meeting import FailureReason, Meeting, MeetingStatus
+from minuta.services.alerts import create_meeting_failed_alert, create_notes_ready_alert
 from minuta.services.events import emit_meeting_status
 from minuta.services.transactions import WriteTransaction
 
@@ -44,4 +45,8 @@ def change_status(
     verb = ActivityVerb.COMPLETED if status is MeetingStatus.READY else None
     transaction.record_change(meeting, verb)
     transaction.run_after_commit(partial(emit_meeting_status, meeting))
+    if status is MeetingStatus.READY:
+        create_notes_ready_alert(transaction, meeting)
+    elif status is MeetingStatus.FAILED:
+        create_meeting_failed_alert(transaction, meeting)
     return True

@@ -1,0 +1,1 @@
+"""Mail protocols and parsing. Imports neither Flask nor the database."""

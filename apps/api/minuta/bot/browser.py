@@ -27,6 +27,9 @@ CHROMIUM_FLAGS = [
     "--disable-domain-reliability",
     "--disable-sync",
     "--no-pings",
+    # Chromium sends these two requests despite the flags above, so they get no destination.
+    "--component-updater=url-source=about:blank",
+    '--gaia-config-contents={"urls":{"list_accounts_url":{"url":"about:blank"}}}',
 ]
 
 

@@ -9,7 +9,7 @@ from minuta.bot.browser import launch_browser
 from minuta.extensions import db
 from minuta.models.bot_request import BotRequest
 from tests.support.bot import RequestedBot, run_dispatcher, serve_in_thread
-from tests.support.reviews import FIXTURE_DIRECTORY
+from tests.support.reviews import FIXTURE_DIRECTORY, list_segments
 
 pytestmark = pytest.mark.system
 
@@ -89,7 +89,7 @@ def wait_for_result(bot):
 
 
 def get_transcript_text(client, bot):
-    segments = client.get(f"{bot.meeting_path}/review").json["transcript"]["segments"]
+    segments = list_segments(client, bot.get_meeting())
     return " ".join(segment["text"] for segment in segments).lower()
 
 
@@ -130,3 +130,12 @@ def test_denied_bot_fails_with_the_reason(host_page, bot_in_lobby):
     host_page.get_by_role("button", name="Deny").click()
 
     assert wait_for_result(bot_in_lobby) == ("failed", "bot_denied")
+
+
+def test_cancelled_bot_leaves_the_lobby(host_page, bot_in_lobby):
+    guest_name = host_page.get_by_text("Minuta recording for Marta Silva")
+    guest_name.wait_for()
+
+    bot_in_lobby.stop_bot()
+
+    assert wait_until(guest_name.is_hidden)

@@ -4,8 +4,7 @@ from collections.abc import Sequence
 from datetime import datetime
 
 from minuta.languages import Language
-from minuta.nlp.dates.parser import find_dates
-from minuta.nlp.notes.actions import Conversation
+from minuta.nlp.notes.conversation import Conversation
 from minuta.nlp.notes.sentences import split_sentences
 from minuta.nlp.notes.steps import extract_steps
 from minuta.nlp.notes.summary import summarize_sentences
@@ -19,10 +18,6 @@ def generate_notes(
     """Return the summary and next steps. Due dates resolve against recorded_at, in its offset."""
     vocabulary = VOCABULARIES[language]
     sentences = split_sentences(segments, vocabulary)
-    conversation = Conversation(
-        sentences=sentences,
-        vocabulary=vocabulary,
-        meeting_date=recorded_at.date(),
-        find_dates=lambda text: find_dates(text, language, recorded_at, region),
-    )
-    return MeetingNotes(summarize_sentences(sentences, vocabulary), extract_steps(conversation))
+    steps = extract_steps(Conversation(sentences, language, recorded_at, region))
+    step_quotes = {step.quote for step in steps}
+    return MeetingNotes(summarize_sentences(sentences, step_quotes, vocabulary), steps)

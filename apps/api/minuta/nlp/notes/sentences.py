@@ -1,8 +1,8 @@
 """Regroups transcript segments into sentences without disfluencies."""
 
 import re
-from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
 from functools import cached_property
 
 from minuta.nlp.notes.types import Segment
@@ -47,10 +47,10 @@ def split_sentences(segments: Sequence[Segment], vocabulary: Vocabulary) -> list
     return [
         Sentence(
             speaker=segments[words[0].segment_index].speaker,
-            words=remove_repetitions(list(remove_fillers(words, vocabulary))) or words,
+            words=remove_repetitions(remove_fillers(words, vocabulary), vocabulary) or words,
             quote=join_words(words),
         )
-        for words in group_words(segments)
+        for words in group_words(segments, vocabulary)
         if any(character.isalnum() for word in words for character in word.text)
     ]
 
@@ -59,7 +59,7 @@ def join_words(words: list[Word]) -> str:
     return " ".join(word.text for word in words)
 
 
-def group_words(segments: Sequence[Segment]) -> list[list[Word]]:
+def group_words(segments: Sequence[Segment], vocabulary: Vocabulary) -> list[list[Word]]:
     """Return the words of each sentence. A recognizer can end a segment in mid-sentence."""
     groups: list[list[Word]] = []
     last_group_by_speaker: dict[str, list[Word]] = {}
@@ -67,56 +67,62 @@ def group_words(segments: Sequence[Segment]) -> list[list[Word]]:
         for text in segment.text.split():
             word = Word(text, segment_index)
             group = last_group_by_speaker.get(segment.speaker)
-            if group is None or not is_continuation(group, word):
+            if group is None or not is_continuation(group, word, vocabulary):
                 group = last_group_by_speaker[segment.speaker] = []
                 groups.append(group)
             group.append(word)
     return groups
 
 
-def is_continuation(words: list[Word], next_word: Word) -> bool:
+def is_continuation(words: list[Word], next_word: Word, vocabulary: Vocabulary) -> bool:
     last_word = words[-1]
     segment_gap = next_word.segment_index - last_word.segment_index
     if SENTENCE_END.search(last_word.text) and not ABBREVIATION.fullmatch(last_word.text):
         return last_word.text.endswith(".m.") and next_word.text.islower() and segment_gap == 0
     if segment_gap == 0:
         return len(words) < MAX_SENTENCE_WORDS
+    is_name_after_connective = (
+        last_word.text in vocabulary.connectives
+        and next_word.text.lower().rstrip(",.") not in vocabulary.stop_words
+    )
     # In a transcript without capitals, the segments are the only sentence boundaries.
     return (
         segment_gap <= MAX_SEGMENT_GAP
         and len(words) < MAX_CONTINUED_WORDS
-        and not next_word.text[0].isupper()
+        and (not next_word.text[0].isupper() or is_name_after_connective)
         and not join_words(words).islower()
     )
 
 
-def remove_fillers(words: list[Word], vocabulary: Vocabulary) -> Iterator[Word]:
+def remove_fillers(words: list[Word], vocabulary: Vocabulary) -> list[Word]:
     # A filler is replaced by its own spaces, so that the remaining words keep their indices.
     text = vocabulary.fillers.sub(lambda match: " " * match[0].count(" "), join_words(words))
-    texts = text.replace("’", "'").split(" ")
-    pending: Word | None = None
-    for word, remainder in zip(words, texts, strict=True):
+    kept_words: list[Word] = []
+    for word, remainder in zip(words, text.replace("’", "'").split(" "), strict=True):
         if remainder.strip(",.?!…"):
-            if pending:
-                yield pending
-            pending = Word(remainder, word.segment_index)
-        elif pending and remainder:
+            kept_words.append(replace(word, text=remainder))
+        elif kept_words and remainder:
             # The commas around a filler go with it, and the sentence's final mark stays.
             final_mark = remainder if remainder in {".", "?", "!"} else ""
-            pending = Word(pending.text.rstrip(",") + final_mark, pending.segment_index)
-    if pending:
-        yield pending
+            previous = kept_words.pop()
+            kept_words.append(replace(previous, text=previous.text.rstrip(",") + final_mark))
+    return kept_words
 
 
-def remove_repetitions(words: list[Word]) -> list[Word]:
-    """Reduce "the the" and "we should we should" to one occurrence. Digits are kept."""
+def remove_repetitions(words: list[Word], vocabulary: Vocabulary) -> list[Word]:
     kept_words: list[Word] = []
-    keys: list[str] = []
     for word in words:
         kept_words.append(word)
-        keys.append(word.text.lower().rstrip(",.…"))
         for length in range(1, MAX_REPEATED_WORDS + 1):
-            if keys[-length:] == keys[-2 * length : -length] and not word.text[0].isdigit():
-                del kept_words[-2 * length : -length], keys[-2 * length : -length]
+            first, second = kept_words[-2 * length : -length], kept_words[-length:]
+            if is_restart(join_words(first).lower(), join_words(second).lower(), vocabulary):
+                del kept_words[-2 * length : -length]
                 break
     return kept_words
+
+
+def is_restart(first: str, second: str, vocabulary: Vocabulary) -> bool:
+    """Accept "the, the" and "we can we can", but not "twenty twenty" or "send it, it is done"."""
+    if first == second:
+        return not vocabulary.stop_words.isdisjoint(first.split())
+    return first == f"{second}," and second.split()[0] in vocabulary.connectives

@@ -2,7 +2,8 @@
 
 from dataclasses import dataclass, replace
 
-from minuta.nlp.notes.actions import Action, Conversation, find_actions
+from minuta.nlp.notes.actions import Action, find_actions
+from minuta.nlp.notes.conversation import Conversation
 from minuta.nlp.notes.dialogue import apply_replies
 from minuta.nlp.notes.scoring import MIN_STEP_SCORE, score_action
 from minuta.nlp.notes.types import ExtractedStep

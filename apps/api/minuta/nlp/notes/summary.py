@@ -5,38 +5,30 @@ covers the most weight for its length and then discounts its stems, so that line
 """
 
 import math
-import re
 from collections import Counter
 from dataclasses import dataclass
-from textwrap import shorten
 
 from minuta.nlp.notes.sentences import Sentence
+from minuta.nlp.notes.summary_lines import build_line, is_informative, rate_readability
 from minuta.nlp.notes.types import SummaryLine, SummaryLineKind
 from minuta.nlp.notes.vocabulary.base import Vocabulary
-from minuta.nlp.notes.wording import (
-    PUNCTUATION,
-    capitalize_sentence,
-    extract_stems,
-    strip_leading_markers,
-    strip_trailing_markers,
-)
+from minuta.nlp.notes.wording import extract_stems
 
 # The word budget is this factor times the square root of the meeting's word count.
 WORD_BUDGET_FACTOR = 2.8
-MIN_WORD_BUDGET = 30
 MAX_WORD_BUDGET = 400
-MAX_LINE_CHARACTERS = 240
-MIN_LINE_STEMS = 2
+# A short meeting gets this budget, or half of its word count if that is less.
+SHORT_MEETING_WORD_BUDGET = 60
 COVERED_STEM_FACTOR = 0.3
+# The steps are shown beside the summary, so their sentences add little to it.
+STEP_QUOTE_FACTOR = 0.5
 KIND_FACTORS = {
     SummaryLineKind.KEY_POINT: 1.0,
-    SummaryLineKind.DECISION: 2.0,
-    SummaryLineKind.OPEN_QUESTION: 1.5,
+    SummaryLineKind.DECISION: 2.5,
+    SummaryLineKind.OPEN_QUESTION: 2.5,
 }
-LENGTH_EXPONENT = 0.7
-FREQUENCY_EXPONENT = 0.5
-PERSONAL_FACTOR = 0.8
-FRAGMENT_FACTOR = 0.7
+# Added to the word count of each line, which favors one full sentence over several short ones.
+LINE_COST_WORDS = 12
 
 
 @dataclass(frozen=True)
@@ -45,84 +37,45 @@ class Candidate:
     line: SummaryLine
     stems: frozenset[str]
     # Multiplies the weight of the stems.
-    quality: float
+    factor: float
 
 
-def summarize_sentences(sentences: list[Sentence], vocabulary: Vocabulary) -> list[SummaryLine]:
+def summarize_sentences(
+    sentences: list[Sentence], step_quotes: set[str], vocabulary: Vocabulary
+) -> list[SummaryLine]:
     """Return the summary in spoken order. It is empty only if sentences is."""
-    candidates = [build_candidate(sentences, index, vocabulary) for index in range(len(sentences))]
-    informative = [candidate for candidate in candidates if is_informative(candidate, vocabulary)]
-    word_count = sum(len(sentence.words) for sentence in sentences)
-    word_budget = WORD_BUDGET_FACTOR * math.sqrt(word_count)
-    if informative:
-        selected = select_candidates(
-            informative, min(max(word_budget, MIN_WORD_BUDGET), MAX_WORD_BUDGET)
-        )
+    candidates = []
+    for index, sentence in enumerate(sentences):
+        reply_text = sentences[index + 1].text if index + 1 < len(sentences) else ""
+        if vocabulary.retractions.search(reply_text):
+            continue
+        line = build_line(sentence, reply_text, vocabulary)
+        factor = KIND_FACTORS[line.kind] * rate_readability(line, sentence, vocabulary)
+        factor /= len(line.text.split()) + LINE_COST_WORDS
+        if sentence.quote in step_quotes:
+            factor *= STEP_QUOTE_FACTOR
+        candidates.append(Candidate(index, line, extract_stems(line.text, vocabulary), factor))
+
+    if informative := [item for item in candidates if is_informative(item.line, vocabulary)]:
+        selected = select_candidates(informative, compute_word_budget(sentences))
     else:
         selected = select_candidates(candidates, word_budget=1)
     return [item.line for item in sorted(selected, key=lambda item: item.sentence_index)]
 
 
-def build_candidate(sentences: list[Sentence], index: int, vocabulary: Vocabulary) -> Candidate:
-    sentence = sentences[index]
-    kind = classify_sentence(sentence, sentences[index + 1 : index + 2], vocabulary)
-    text = format_line(sentence, vocabulary)
-    quality = KIND_FACTORS[kind] / (len(text.split()) + 5) ** LENGTH_EXPONENT
-    quality *= PERSONAL_FACTOR ** len(vocabulary.conversational_words.findall(text))
-    last_word = sentence.words[-1].text
-    if (
-        last_word[-1] not in ".?!"
-        or last_word.rstrip(PUNCTUATION) in vocabulary.connectives
-        or sentence.quote[0].islower()
-        or text.endswith("…")
-    ):
-        quality *= FRAGMENT_FACTOR
-    line = SummaryLine(
-        kind,
-        text,
-        sentence.get_segment_index(
-            len(sentence.text) - len(strip_leading_markers(sentence.text, vocabulary))
-        ),
-    )
-    return Candidate(index, line, extract_stems(text, vocabulary), quality)
-
-
-def classify_sentence(
-    sentence: Sentence, replies: list[Sentence], vocabulary: Vocabulary
-) -> SummaryLineKind:
-    if vocabulary.open_questions.search(sentence.text):
-        return SummaryLineKind.OPEN_QUESTION
-    if sentence.is_question:
-        is_open = any(vocabulary.non_answers.search(reply.text) for reply in replies)
-        return SummaryLineKind.OPEN_QUESTION if is_open else SummaryLineKind.KEY_POINT
-    decision = vocabulary.decisions.search(sentence.text)
-    if decision and not vocabulary.cue_blockers.search(sentence.text[: decision.start()].strip()):
-        return SummaryLineKind.DECISION
-    return SummaryLineKind.KEY_POINT
-
-
-def format_line(sentence: Sentence, vocabulary: Vocabulary) -> str:
-    text = strip_trailing_markers(strip_leading_markers(sentence.text, vocabulary), vocabulary)
-    text = (text or sentence.text.rstrip(PUNCTUATION)) + ("?" if sentence.is_question else ".")
-    return capitalize_sentence(shorten(text, MAX_LINE_CHARACTERS, placeholder="…"))
-
-
-def is_informative(candidate: Candidate, vocabulary: Vocabulary) -> bool:
-    line = candidate.line
-    if len(candidate.stems) < MIN_LINE_STEMS:
-        return False
-    return line.kind is not SummaryLineKind.KEY_POINT or not (
-        line.text.endswith("?") or vocabulary.small_talk.search(line.text)
-    )
+def compute_word_budget(sentences: list[Sentence]) -> float:
+    word_count = sum(len(sentence.words) for sentence in sentences)
+    minimum = min(SHORT_MEETING_WORD_BUDGET, word_count / 2)
+    return min(max(WORD_BUDGET_FACTOR * math.sqrt(word_count), minimum), MAX_WORD_BUDGET)
 
 
 def select_candidates(candidates: list[Candidate], word_budget: float) -> list[Candidate]:
     frequencies = Counter(stem for candidate in candidates for stem in candidate.stems)
-    weights = {stem: frequency**FREQUENCY_EXPONENT for stem, frequency in frequencies.items()}
+    weights = {stem: math.sqrt(frequency) for stem, frequency in frequencies.items()}
 
     def score_candidate(candidate: Candidate) -> float:
         # fsum gives the same result for any iteration order of the set.
-        return candidate.quality * math.fsum(weights[stem] for stem in candidate.stems)
+        return candidate.factor * math.fsum(weights[stem] for stem in candidate.stems)
 
     selected: list[Candidate] = []
     while candidates and word_budget > 0:

@@ -14,7 +14,7 @@ PUNCTUATION = " ,;:.…!?¿¡–—"
 
 def list_content_words(text: str, vocabulary: Vocabulary) -> list[str]:
     words = WORD_PATTERN.findall(text.lower())
-    return [word for word in words if len(word) > 1 and word not in vocabulary.stop_words]
+    return [word for word in words if word not in vocabulary.stop_words]
 
 
 def extract_stems(text: str, vocabulary: Vocabulary) -> frozenset[str]:

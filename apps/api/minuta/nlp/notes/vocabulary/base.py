@@ -28,8 +28,13 @@ class ActionKind(Enum):
     REQUEST = auto()  # "Can you send"
     INSTRUCTION = auto()  # "Send"
     ASSIGNMENT = auto()  # "Rui will send"
+    OBLIGATION = auto()  # "We need to send"
     PLAN = auto()  # "We'll send"
     SUGGESTION = auto()  # "We could send"
+
+
+SPEAKER_KINDS = {ActionKind.COMMITMENT, ActionKind.OFFER}
+ADDRESSEE_KINDS = {ActionKind.REQUEST, ActionKind.INSTRUCTION}
 
 
 @dataclass(frozen=True)
@@ -43,6 +48,8 @@ class Cue:
     needs_listed_verb: bool = False
     # Set where the verb form can also describe the present or the past.
     needs_future_date: bool = False
+    # The verb of the title where an object follows the cue directly: "I need the budget".
+    implied_verb: str | None = None
 
     @cached_property
     def pattern(self) -> re.Pattern[str]:
@@ -62,9 +69,6 @@ class Verbs:
     # Verbs of state, perception and opinion.
     stative: frozenset[str]
 
-    def is_listed(self, infinitive: str) -> bool:
-        return infinitive in self.task or infinitive in self.general
-
 
 @dataclass(frozen=True)
 class Vocabulary:
@@ -83,22 +87,24 @@ class Vocabulary:
 
     # Searched in the text before a cue: negations, conditions and indirect questions.
     cue_blockers: re.Pattern[str]
+    # Matches the condition that starts a sentence, which the title of a request keeps.
+    leading_conditions: re.Pattern[str]
     # The title ends before the first of these.
     clause_boundaries: re.Pattern[str]
     # Matches the conjunction between two actions that share a cue.
     coordinators: re.Pattern[str]
     # Searched in the date of a cue that has needs_future_date.
     future_markers: re.Pattern[str]
-    # Matches the preposition of a date that is not a deadline: "the notes from Monday".
+    # Searched in the text up to the first word of a date: "the notes from Monday" is no deadline.
     date_attributes: re.Pattern[str]
     # Searched in the whole clause: habits, and things done during the meeting.
     non_task_contexts: re.Pattern[str]
-    hedges: re.Pattern[str]
 
-    # These five apply to a title, which starts with an infinitive.
+    # This group applies to a title, which starts with an infinitive.
     title_rewrites: list[tuple[re.Pattern[str], str]]
     task_phrases: re.Pattern[str]
     non_task_phrases: re.Pattern[str]
+    agenda_phrases: re.Pattern[str]
     # Matches a whole title that names no work of its own: "do it".
     placeholder_titles: re.Pattern[str]
     # Matches a verb whose object is omitted, or a verb and the pronoun that is its object.
@@ -106,8 +112,11 @@ class Vocabulary:
 
     # Matches a work product with its determiner: "the revised proposal".
     deliverables: re.Pattern[str]
-    # These three are searched in the sentences that follow an action.
+    # Matches a proper name, or a party to a business: "the supplier".
+    parties: re.Pattern[str]
+    # These four are searched in the sentences that follow an action.
     acceptances: re.Pattern[str]
+    volunteer_replies: re.Pattern[str]
     refusals: re.Pattern[str]
     retractions: re.Pattern[str]
     # Announces that work is about to be distributed: "next steps".
@@ -120,6 +129,10 @@ class Vocabulary:
     open_questions: re.Pattern[str]
     # A reply that leaves a question open.
     non_answers: re.Pattern[str]
+
+    def is_asserted(self, prefix: str) -> bool:
+        """Tell whether the words after prefix are stated as fact."""
+        return not self.cue_blockers.search(prefix.strip())
 
     def match_missing_object(self, phrase: str) -> re.Match[str] | None:
         """Match phrase if it starts with a document verb that does not name the document."""

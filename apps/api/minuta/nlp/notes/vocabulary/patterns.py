@@ -5,9 +5,10 @@ import re
 # Cues are matched on text in which each character of a date is replaced by DATE_MASK, so that a
 # cue can follow or contain a date without knowing the date grammar.
 DATE_MASK = "§"
-CLAUSE_START = rf"(?:^|(?<=[,;:–—{DATE_MASK}-] )|(?<=[¿¡]))"
-# One or two capitalized words. A transcript without capitals can only name someone first.
-NAME = r"(?P<name>(?-i:[A-ZÀ-Ý]\w+(?: [A-ZÀ-Ý]\w+)?)|^\w+)"
+CLAUSE_START = rf"(?:^|(?<=[,;:–—{DATE_MASK}-] )|(?<=[¿¡—]))"
+CAPITALIZED_WORD = r"(?-i:[A-ZÀ-Ý]\w+)"
+# In a transcript without capitals, only the first word of a sentence can be a name.
+NAME = rf"(?P<name>{CAPITALIZED_WORD}(?: {CAPITALIZED_WORD})?|^\w+)"
 WORD = r"\w+(?:['-]\w+)*"
 
 

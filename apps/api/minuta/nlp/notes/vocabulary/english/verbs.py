@@ -11,20 +11,20 @@ DOCUMENT_VERBS = split_words("""
     summarise summarize translate update upload validate verify write
 """)
 TASK_VERBS = DOCUMENT_VERBS | split_words("""
-    advise analyse analyze announce arrange ask assess assign audit book brief calculate call cancel
-    chase clarify collect compare compile configure confirm consult contact coordinate create
+    advise analyse analyze announce arrange ask assess assign attend audit book brief calculate call
+    cancel chase clarify collect compare compile configure confirm consult contact coordinate create
     define deploy discuss document escalate estimate evaluate examine explore gather hire identify
-    implement inform inspect install interview investigate invite invoice meet message migrate
+    implement inform inspect install interview investigate invite invoice join meet message migrate
     negotiate notify onboard order organise organize outline phone ping plan prioritise prioritize
-    reconcile recruit refund register remind renegotiate renew repair reply request reschedule
-    research reserve resolve respond schedule ship test text visit
+    rebook reconcile recruit refund register remind renegotiate renew repair reply request
+    reschedule research reserve resolve respond schedule ship test text
 """)
 GENERAL_VERBS = split_words("""
     add adjust answer apply bring build buy change chat choose clean close copy cut decide delete
     design develop do download draw drop enter export extend fill find focus follow get give handle
-    help import include introduce join launch lead list look make move offer open pass pick present
-    produce provide pull push put raise read record reduce release remove replace report return
-    run save select set show speak start study take talk tell track train transfer work
+    help import include introduce launch lead list look make move offer open pass pick present
+    produce provide pull push put raise read record reduce release remove replace report return run
+    save select set show speak start study take talk tell track train transfer visit work
 """)
 STATIVE_VERBS = split_words("""
     admit agree appreciate assume be bear become believe bet come cost depend die end enjoy excuse

@@ -3,6 +3,11 @@
 from minuta.nlp.notes.vocabulary.base import ActionKind, Cue, VerbForm
 from minuta.nlp.notes.vocabulary.patterns import CLAUSE_START, DATE_MASK, NAME, join_alternatives
 
+DELIVERABLE = join_alternatives("""
+    acordo|agenda|apresentação|arquivo|ata|boleto|contrato|convite|cotação|cronograma|documento
+    encomenda|estimativa|fatura|ficheiro|link|lista|minuta|nota fiscal|número|orçamento|pauta
+    pedido|planilha|plano|proposta|rascunho|relatório|slide
+""")
 ADVERB = join_alternatives(rf"""
     ainda|aí|depois|então|já|lá|logo|mesm[oa]|primeiro|só|também|por favor|{DATE_MASK}+
 """)
@@ -13,14 +18,17 @@ ADVERBS = rf"(?: {ADVERB}){{0,3}}"
 GAP = rf"(?:-{CLITIC})?(?:,? (?:{ADVERB}|{CLITIC}|{AUXILIARY})){{0,4}},? "
 START = rf"{CLAUSE_START}(?:(?:e|mas|sim|ok|{ADVERB}) ){{0,3}}"
 # Many conjugated verbs are also nouns ("envio", "marca"), so an object has to follow.
-BEFORE_OBJECT = (
-    rf"(?=\w+(?:-(?!se)\w| {DATE_MASK}| (?:[oa]s?|uma?|aos?|às?|com|pr[oa]|para|d?isso|se)\b))"
-)
+OBJECT_START = r"(?:[oa]s?|uma?|aos?|às?|com|pr[oa]|para|d?isso|se)\b"
+BEFORE_OBJECT = rf"(?=\w+(?:-(?!se)\w| {DATE_MASK}| {OBJECT_START})|(?:trato|cuido) d)"
+BEFORE_DELIVERABLE = rf"(?=\w+ d?[oa]s? {DELIVERABLE})"
 IN_QUESTION = r"(?=[^?]{0,200}\?)"
 
 YOU = r"(?:vocês?|tu|cê|o senhor|a senhora)"
 ROLE = r"\w+(?:dor|dora|ista|eir[oa])|cliente|equip[ae]|time|jurídico|advogad[oa]|gerente|banco"
-SUBJECT = rf"(?:el[ae]|[oa] (?:{ROLE})|(?:{START}|(?:e|que) )(?:[oa] )?{NAME}){ADVERBS}"
+SUBJECT = (
+    rf"(?:el[ae]|(?<!acho que )[oa] (?:{ROLE})|(?:{START}|(?:e|que) )(?:[oa] )?{NAME}){ADVERBS}"
+)
+CAN = r"podem?|poderiam?|podiam?|conseguem?"
 IN_CHARGE = r"(?:de|encarregad[oa] de|encarregue de|responsável por)"
 
 COMMITMENT = join_alternatives(rf"""
@@ -30,15 +38,16 @@ COMMITMENT = join_alternatives(rf"""
 OFFER = r"(?:posso|consigo|devo|tenho (?:de|que)|preciso(?: de)?|deixa eu|deix[ae]-me)"
 REQUEST = join_alternatives(rf"""
     podes|podias|poderias|consegues|vais|ficas {IN_CHARGE}|importas?-[ts]e de
-    {YOU}{ADVERBS} (?:podem?|poderiam?|podiam?|conseguem?|vai|vão|ficam? {IN_CHARGE})
-    (?:{START}|alguém |será que )(?:podem?|poderiam?|podiam?|conseguem?|dá pa?ra){IN_QUESTION}
+    {YOU}{ADVERBS} (?:{CAN}|vai|vão|ficam? {IN_CHARGE})
+    (?:{START}|alguém |quem |será que )(?:{CAN}|dá pa?ra(?: {YOU})?){IN_QUESTION}
     não (?:te |se )?esque(?:ças?|çam|ce) de|peço-(?:te|lhe) para|favor
 """)
-PLAN = join_alternatives(rf"""
-    vamos|iremos|temos (?:de|que)|precisamos(?: de)?|fic[aá]mos de|decidimos|combin[aá]mos(?: de)?
-    (?:a gente|alguém){ADVERBS} (?:vai|precisa(?: de)?|tem (?:de|que))
-    é (?:preciso|necessário)|há que|falta|próximo passo é
+OBLIGATION = join_alternatives(rf"""
+    temos (?:de|que)|precisamos(?: de)?|é (?:preciso|necessário)|há que|próximo passo é
+    falta(?! decidir| definir)
+    (?:a gente|alguém){ADVERBS} (?:precisa(?: de)?|tem (?:de|que))
 """)
+PLAN = rf"(?:vamos|iremos|a gente{ADVERBS} vai|fic[aá]mos de|decidimos|combin[aá]mos(?: de)?)"
 SUGGESTION = join_alternatives(rf"""
     podemos|podíamos|poderíamos|devemos|devíamos|deveríamos|devias|convém|(?:era|seria) bom
     (?:a gente|{YOU}) (?:pode|podia|deve|devia|deveria)|quero|queria|gostaria de|gostava de
@@ -67,6 +76,7 @@ CUES = [
         VerbForm.INFINITIVE,
         rf"(?:(?:tens|{YOU} t[eê]m) (?:de|que)|(?:precisas|{YOU} precisam?)(?: de)?){GAP}",
     ),
+    Cue(ActionKind.OBLIGATION, VerbForm.INFINITIVE, OBLIGATION + GAP),
     Cue(ActionKind.PLAN, VerbForm.INFINITIVE, PLAN + GAP),
     Cue(ActionKind.PLAN, VerbForm.PLURAL_FUTURE, ""),
     Cue(ActionKind.PLAN, VerbForm.PLURAL_PRESENT, "", needs_future_date=True),
@@ -77,9 +87,33 @@ CUES = [
         rf"{SUBJECT} {ASSIGNMENT}{GAP}",
         needs_listed_verb=True,
     ),
-    Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, SUBJECT + GAP, needs_future_date=True),
-    Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, rf"(?:{START}|e )[oa] {NAME}{GAP}"),
+    Cue(
+        ActionKind.ASSIGNMENT,
+        VerbForm.THIRD_PERSON,
+        rf"(?:{START}|e )[oa] {NAME}{GAP}{BEFORE_DELIVERABLE}",
+    ),
     Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, rf"{SUBJECT}{GAP}(?=\w+r(?:á|ão)\b)"),
+    # These cues end inside a contraction ("do", "pela"), whose article starts the object.
+    Cue(
+        ActionKind.REQUEST,
+        VerbForm.INFINITIVE,
+        "precis(?:o|amos) d(?=[oa]s? )",
+        needs_future_date=True,
+        implied_verb="providenciar",
+    ),
+    Cue(
+        ActionKind.COMMITMENT,
+        VerbForm.INFINITIVE,
+        "fico responsável pel(?=[oa]s? )",
+        implied_verb="assumir",
+    ),
+    Cue(
+        ActionKind.ASSIGNMENT,
+        VerbForm.INFINITIVE,
+        rf"{SUBJECT} fica responsável pel(?=[oa]s? )",
+        implied_verb="assumir",
+    ),
     Cue(ActionKind.SUGGESTION, VerbForm.INFINITIVE, SUGGESTION + GAP, needs_listed_verb=True),
     Cue(ActionKind.INSTRUCTION, VerbForm.IMPERATIVE, rf"{START}(?:(?:me|nos) |{BEFORE_OBJECT})"),
+    Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, SUBJECT + GAP, needs_future_date=True),
 ]

@@ -23,19 +23,18 @@ TASK_VERBS = DOCUMENT_VERBS | split_words("""
     cadastrar calcular cancelar cobrar coletar combinar comparar compilar comunicar configurar
     confirmar consertar consultar contactar contatar contratar convidar convocar coordenar cotar
     criar definir desmarcar divulgar documentar encomendar entrevistar esclarecer estimar facturar
-    faturar identificar implementar informar instalar investigar levantar ligar mapear marcar
-    migrar negociar notificar orçamentar orçar organizar pedir perguntar pesquisar planear planejar
+    faturar identificar implementar informar instalar investigar levantar ligar mapear marcar migrar
+    negociar notificar orçamentar orçar organizar pedir perguntar pesquisar planear planejar
     priorizar providenciar reagendar recolher recrutar reembolsar registar registrar remarcar
     renegociar renovar reservar resolver responder retornar reunir solicitar telefonar testar
-    visitar
 """)
 GENERAL_VERBS = split_words("""
     abrir acabar acertar acrescentar adicionar ajudar alterar apagar apresentar arranjar arrumar
     buscar chamar colocar começar comprar construir conversar cuidar dar decidir desenhar
-    desenvolver discutir escolher estudar exportar falar fazer fechar gerar importar incluir
-    iniciar juntar lançar ler levar liberar listar mostrar mudar obter olhar passar pegar pôr
-    procurar produzir propor reduzir remover repassar separar subir substituir tirar trabalhar
-    transferir tratar trazer treinar trocar ver
+    desenvolver discutir escolher estudar exportar falar fazer fechar gerar importar incluir iniciar
+    juntar lançar ler levar liberar listar mostrar mudar obter olhar passar pegar pôr procurar
+    produzir propor reduzir remover repassar separar subir substituir tirar trabalhar transferir
+    tratar trazer treinar trocar ver visitar
 """)
 STATIVE_VERBS = split_words("""
     achar acontecer acreditar admitir adorar agradecer aproveitar chegar chover concordar conhecer
@@ -53,11 +52,18 @@ THIRD_PERSON_ENDINGS = parse_replacements("""
     azer:az uzir:uz obter:obtém reunir:reúne subir:sobe construir:constrói pôr:põe por:põe uir:ui
     ear:eia ar:a er:e ir:e
 """)
+# From the first person of an -ar verb.
+SUBJUNCTIVE_ENDINGS = parse_replacements("dou:dê co:que go:gue ço:ce o:e")
 FUTURE_STEM_ENDINGS = parse_replacements("fazer:far trazer:trar pôr:por")
 # An infinitive loses its "r" before "-lo" and "-la": "enviá-la", "fazê-lo".
 CLITIC_INFINITIVE_ENDINGS = parse_replacements("á:ar ê:er í:ir i:ir")
 # These cannot be endings: "escrever" is not a compound of "ver".
-IRREGULAR_PRESENT = {"ver": ("vejo", "vê"), "rever": ("revejo", "revê"), "ler": ("leio", "lê")}
+IRREGULAR_PRESENT = {
+    "ver": ("vejo", "vê"),
+    "rever": ("revejo", "revê"),
+    "ler": ("leio", "lê"),
+    "dar": ("dou", "dá"),
+}
 MESOCLISIS = re.compile(r"(\w+)-\w+-(ei|ás|á|emos|ão)")
 
 
@@ -69,7 +75,7 @@ def conjugate_verb(infinitive: str) -> Conjugation:
     present_stem = f"{third}e" if third.endswith("z") else third
     future_stem = replace_ending(infinitive, FUTURE_STEM_ENDINGS)
     if infinitive.endswith("ar"):
-        subjunctive = replace_ending(first, {"co": "que", "go": "gue", "ço": "ce", "o": "e"})
+        subjunctive = replace_ending(first, SUBJUNCTIVE_ENDINGS)
     else:
         subjunctive = replace_ending(first, {"o": "a"})
     return {

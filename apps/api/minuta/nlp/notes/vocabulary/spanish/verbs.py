@@ -14,31 +14,31 @@ from minuta.nlp.text import fold_text
 
 DOCUMENT_VERBS = split_words("""
     actualizar adjuntar ajustar analizar aprobar archivar armar checar chequear compartir completar
-    comprobar corregir distribuir editar elaborar emitir entregar enviar escanear escribir
-    finalizar firmar imprimir mandar pagar preparar publicar redactar reenviar reescribir rehacer
-    rellenar resumir revisar terminar traducir validar verificar
+    comprobar corregir distribuir editar elaborar emitir entregar enviar escanear escribir finalizar
+    firmar imprimir mandar pagar preparar publicar redactar reenviar reescribir rehacer rellenar
+    resumir revisar terminar traducir validar verificar
 """)
 TASK_VERBS = DOCUMENT_VERBS | split_words("""
     aclarar agendar anunciar aplazar arreglar auditar averiguar avisar calcular cancelar cobrar
     comparar comunicar concertar configurar confirmar consultar contactar contestar contratar
     convocar coordinar cotizar crear definir documentar entrevistar estimar evaluar facturar
     gestionar identificar implementar informar instalar investigar invitar llamar migrar negociar
-    notificar organizar pedir planear planificar posponer preguntar presupuestar priorizar
-    programar reclamar recopilar reembolsar registrar renegociar renovar reparar reprogramar
-    reservar resolver responder reunir solicitar solucionar telefonear tramitar visitar
+    notificar organizar pedir planear planificar posponer preguntar presupuestar priorizar programar
+    reclamar recopilar reembolsar registrar renegociar renovar reparar reprogramar reservar resolver
+    responder reunir solicitar solucionar telefonear tramitar
 """)
 GENERAL_VERBS = split_words("""
     abrir acabar agregar añadir ayudar borrar buscar cambiar cerrar comenzar comprar conseguir
     construir dar decidir desarrollar discutir diseñar elegir eliminar empezar encargar estudiar
     exportar generar hablar hacer incluir iniciar lanzar leer llenar llevar mirar modificar montar
     mostrar mover obtener ocupar pasar poner presentar probar producir proponer quitar recoger
-    reducir repasar sacar subir sustituir trabajar traer transferir
+    reducir repasar sacar subir sustituir trabajar traer transferir visitar
 """)
 STATIVE_VERBS = split_words("""
-    admitir agradecer conocer costar crecer creer decir depender descansar disfrutar dormir
-    encantar entender esperar estar gustar haber imaginar ir llegar llover necesitar oir olvidar
-    parecer pensar perder poder preferir quedar querer saber salir sentir ser tardar tener venir
-    ver vivir volver
+    admitir agradecer conocer costar crecer creer decir depender descansar disfrutar dormir encantar
+    entender esperar estar gustar haber imaginar ir llegar llover necesitar oir olvidar parecer
+    pensar perder poder preferir quedar querer saber salir sentir ser tardar tener venir ver vivir
+    volver
 """)
 
 # Each table maps an ending to its replacement, irregular endings first.

@@ -1,0 +1,179 @@
+from datetime import datetime
+
+import pytest
+
+from tests.support.notes import FRIDAY, THURSDAY, TUESDAY, WEDNESDAY, create_notes, list_titles
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title", "expected_due_date"),
+    [
+        ("en", "i will send the revised proposal on friday", "Send the revised proposal", FRIDAY),
+        ("en", "So, um, I'll, uh, check the the stock levels.", "Check the stock levels", None),
+        ("en", "Tomorrow I'm going to call the bank, because it's late.", "Call the bank", TUESDAY),
+        ("en", "I'm meeting their CFO on Thursday.", "Meet their CFO", THURSDAY),
+        ("en", "I’ll send you the invite on Tuesday, no, Wednesday.", "Send the invite", WEDNESDAY),
+        ("en", "The contract is ready. I'll sign it tomorrow.", "Sign the contract", TUESDAY),
+        ("en", "I'll notarize the deed by Friday.", "Notarize the deed", FRIDAY),
+        ("pt", "Envio a proposta até sexta", "Enviar a proposta", FRIDAY),
+        ("pt", "Eu te mando a lista amanhã, tá?", "Mandar a lista", TUESDAY),
+        ("pt", "Enviar-lhe-ei a minuta na quinta-feira.", "Enviar a minuta", THURSDAY),
+        ("pt", "O relatório está pronto. Vou enviá-lo amanhã.", "Enviar o relatório", TUESDAY),
+        ("pt", "Amanhã ligo ao fornecedor.", "Ligar ao fornecedor", TUESDAY),
+        ("pt", "Fico responsável pela ata.", "Assumir a ata", None),
+        ("es", "Yo me encargo de llamar al proveedor mañana", "Llamar al proveedor", TUESDAY),
+        ("es", "La oferta está lista. Te la mando el viernes.", "Mandar la oferta", FRIDAY),
+        ("es", "Haré el informe para el jueves.", "Hacer el informe", THURSDAY),
+        ("es", "El miércoles me reúno con el banco.", "Reunirse con el banco", WEDNESDAY),
+        ("es", "Bueno, eh, voy a enviarte el contrato.", "Enviar el contrato", None),
+    ],
+)
+def test_commitment_becomes_a_step_of_its_speaker(
+    language, text, expected_title, expected_due_date
+):
+    [step] = create_notes(text, language=language).steps
+
+    assert (step.title, step.due_date) == (expected_title, expected_due_date)
+    assert step.assignee_speaker == "Ana"
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title", "expected_name"),
+    [
+        ("en", "Tom will schedule the audit.", "Schedule the audit", "Tom"),
+        ("en", "Would you mind booking the room, Priya?", "Book the room", "Priya"),
+        ("en", "maria can you check the lease", "Check the lease", "maria"),
+        ("en", "Elena, I need the budget by Friday.", "Provide the budget", "Elena"),
+        ("en", "Great, can you update the forecast?", "Update the forecast", None),
+        ("en", "Tomorrow, please call the bank.", "Call the bank", None),
+        ("en", "For Acme, can you update the forecast?", "Update the forecast", None),
+        ("pt", "A Inês fica de marcar a visita.", "Marcar a visita", "Inês"),
+        ("pt", "O Pedro prepara a apresentação.", "Preparar a apresentação", "Pedro"),
+        ("pt", "Preciso que você revise o contrato, Bruno.", "Revisar o contrato", "Bruno"),
+        ("pt", "Joana, envias o cronograma?", "Enviar o cronograma", "Joana"),
+        ("pt", "Rui, manda-me a fatura, por favor.", "Mandar a fatura", "Rui"),
+        ("es", "Jorge se encarga de reservar la sala.", "Reservar la sala", "Jorge"),
+        ("es", "Carmen preparará la demo.", "Preparar la demo", "Carmen"),
+        ("es", "Lucía, ¿me mandas el informe?", "Mandar el informe", "Lucía"),
+        ("es", "Necesito que actualices el plan, Luis.", "Actualizar el plan", "Luis"),
+        ("es", "Nico, envíame la factura.", "Enviar la factura", "Nico"),
+    ],
+)
+def test_request_or_assignment_keeps_the_name(language, text, expected_title, expected_name):
+    [step] = create_notes(text, language=language).steps
+
+    assert (step.title, step.assignee_name) == (expected_title, expected_name)
+
+
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        (
+            "en",
+            "I'll grab some water. You should see Lisbon. I already sent it. We won't call them.",
+        ),
+        ("en", "I don't think we need to call the supplier."),
+        ("en", "Please don't send the contract yet."),
+        ("en", "I was going to send the quote."),
+        ("en", "If we win the deal, I'll hire an engineer."),
+        ("en", "Maybe I'll call the agency."),
+        ("en", "Can you hear me? I'll share my screen."),
+        ("en", "Revenue will grow next week. The system will send a reminder."),
+        ("en", "Let me know if you have any questions."),
+        ("pt", "Vou buscar um café. Devias visitar Lisboa. Já enviei a fatura."),
+        ("pt", "Não vou ligar ao fornecedor."),
+        ("pt", "Se eles assinarem, vou emitir a fatura."),
+        ("pt", "Enviamos a proposta na sexta passada."),
+        ("pt", "O envio da proposta atrasou."),
+        ("pt", "Envio o relatório todos os meses."),
+        ("pt", "Vou compartilhar a minha tela."),
+        ("es", "Voy a buscar un café. Deberías visitar Sevilla. Ya envié la factura."),
+        ("es", "Marta envió el contrato el viernes."),
+        ("es", "No voy a renovar la licencia."),
+        ("es", "Si firman, voy a emitir la factura."),
+        ("es", "Me llamo Raúl. Os mando un abrazo."),
+        ("es", "Voy a compartir la pantalla."),
+    ],
+)
+def test_statement_without_future_work_gives_no_step(language, text):
+    assert create_notes(text, language=language).steps == []
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_titles"),
+    [
+        ("en", "I'll book the venue and call the caterer.", {"Book the venue", "Call the caterer"}),
+        ("en", "i will pay the rent i will call the bank", {"Pay the rent", "Call the bank"}),
+        ("en", "I'll review and sign the contract.", {"Review and sign the contract"}),
+        (
+            "en",
+            "I'll write the report and send it to Rui.",
+            {"Write the report and send it to Rui"},
+        ),
+        ("pt", "Ligo ao banco e peço o extrato.", {"Ligar ao banco", "Pedir o extrato"}),
+        ("es", "Llamaré al banco y pediré el saldo.", {"Llamar al banco", "Pedir el saldo"}),
+    ],
+)
+def test_each_verb_with_its_own_object_is_a_step(language, text, expected_titles):
+    assert set(list_titles(create_notes(text, language=language))) == expected_titles
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title"),
+    [
+        ("en", "I'll send the notes from Thursday.", "Send the notes from Thursday"),
+        ("en", "I'll move the demo to Thursday.", "Move the demo to Thursday"),
+        ("pt", "Vou adiar a reunião para quinta.", "Adiar a reunião para quinta"),
+        ("es", "Voy a enviar el acta del jueves.", "Enviar el acta del jueves"),
+    ],
+)
+def test_date_that_is_not_a_deadline_stays_in_the_title(language, text, expected_title):
+    [step] = create_notes(text, language=language).steps
+
+    assert (step.title, step.due_date) == (expected_title, None)
+
+
+def test_listed_commitments_share_their_speaker():
+    steps = create_notes("I'll order the signs today, book the inspector and call Rui.").steps
+
+    assert [step.assignee_speaker for step in steps] == ["Ana"] * 3
+
+
+def test_each_clause_keeps_its_own_date():
+    steps = create_notes("I'll call Rui tomorrow and I'll pay the rent on Friday.").steps
+
+    assert {step.title: step.due_date for step in steps} == {
+        "Call Rui": TUESDAY,
+        "Pay the rent": FRIDAY,
+    }
+
+
+def test_leading_date_applies_to_coordinated_clauses():
+    steps = create_notes("Tomorrow I'll call Rui and book the room.").steps
+
+    assert [step.due_date for step in steps] == [TUESDAY, TUESDAY]
+
+
+def test_due_date_resolves_in_the_offset_of_recorded_at():
+    recorded_at = datetime.fromisoformat("2027-01-11T22:30:00-03:00")
+
+    [step] = create_notes("I'll call the bank tomorrow.", recorded_at=recorded_at).steps
+
+    assert step.due_date == TUESDAY
+
+
+def test_conditional_request_keeps_its_condition():
+    notes = create_notes("If legal approves, please sign the contract.")
+
+    assert list_titles(notes) == ["Sign the contract if legal approves"]
+
+
+def test_long_title_is_cut_between_phrases():
+    notes = create_notes(
+        "I'll prepare a comparison of the three hosting offers for the steering committee "
+        "with the projected running costs of each."
+    )
+
+    assert list_titles(notes) == [
+        "Prepare a comparison of the three hosting offers for the steering committee"
+    ]

@@ -41,8 +41,7 @@ def parse_invitation(text: str, time_zone: tzinfo, now: datetime) -> Invitation 
     """
     # Mail gateways append footers to text parts, calendar files included.
     calendar_text, end_line, _ = text.partition("END:VCALENDAR")
-    # from_ical would read a str without line breaks as a file path.
-    calendar = Calendar.from_ical((calendar_text + end_line).encode())
+    calendar = Calendar.from_ical(calendar_text + end_line)
     if str(calendar.get("METHOD", "PUBLISH")).upper() not in INVITING_METHODS:
         return None
     invitations = [

@@ -69,7 +69,12 @@ def parse_message(content: bytes, time_zone: tzinfo, now: datetime) -> ParsedMes
 # The email package parses a header again on every access, which is most of a message's cost.
 @lru_cache(maxsize=64)
 def _parse_header(name: str, value: str) -> BaseHeader:
-    return HEADER_REGISTRY(name, value[:MAX_HEADER_LENGTH])
+    value = value[:MAX_HEADER_LENGTH]
+    try:
+        return HEADER_REGISTRY(name, value)
+    except (IndexError, ValueError):
+        # The email package raises on some malformed parameters and encoded words.
+        return HEADER_REGISTRY(name, value.partition(";")[0].replace("=?", ""))
 
 
 def _decode_header_text(raw_text: str) -> str:

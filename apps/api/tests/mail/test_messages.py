@@ -109,6 +109,13 @@ def test_auto_generated_invitation_is_personal():
     assert parse_mail(message).category is MailCategory.PERSONAL
 
 
+@pytest.mark.parametrize(
+    "header", ["Content-Type: text/plain; name*", "Subject: =?utf-7?q?+2AA-?=", "Message-ID: <@"]
+)
+def test_malformed_header_keeps_the_message(header):
+    assert parse_mail(f"{header}\r\n\r\nHello".encode()).body == "Hello"
+
+
 def test_malformed_invitation_keeps_the_message():
     message = build_mail(body="See you")
     message.add_attachment("BEGIN:VCALENDAR\nbroken", subtype="calendar")

@@ -15,7 +15,7 @@ from minuta.nlp.notes.vocabulary.base import Vocabulary
 from minuta.nlp.notes.wording import extract_stems
 
 # The word budget is this factor times the square root of the meeting's word count.
-WORD_BUDGET_FACTOR = 2.8
+WORD_BUDGET_FACTOR = 3.2
 MAX_WORD_BUDGET = 400
 # A short meeting gets this budget, or half of its word count if that is less.
 SHORT_MEETING_WORD_BUDGET = 60

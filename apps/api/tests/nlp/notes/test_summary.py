@@ -56,7 +56,7 @@ def test_decision_is_kept_in_a_long_meeting():
     assert decision in create_notes(*discussion, decision, *discussion).summary_text
 
 
-@pytest.mark.parametrize(("line_count", "min_words", "max_words"), [(10, 50, 80), (400, 200, 240)])
+@pytest.mark.parametrize(("line_count", "min_words", "max_words"), [(10, 50, 80), (400, 230, 270)])
 def test_length_grows_with_the_meeting(line_count, min_words, max_words):
     notes = create_notes(*create_discussion(line_count))
 

@@ -12,7 +12,7 @@ from minuta.nlp.assistant.names import split_words
 WEIGHTS_PATH = Path(__file__).with_name("intent_weights.tsv")
 INTERCEPT_FEATURE = "intercept"
 PREFIX_LENGTH = 5
-MIN_PROBABILITY = 0.6
+MIN_PROBABILITY = 0.55
 
 
 class Intent(StrEnum):

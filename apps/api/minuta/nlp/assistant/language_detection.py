@@ -10,8 +10,6 @@ from minuta.nlp.assistant.types import MessageContext
 from minuta.nlp.assistant.vocabulary import VOCABULARIES
 
 MAX_SAMPLE_LENGTH = 300
-# A task's cue outweighs a short title in another language.
-OPENING_CUE_WEIGHT = 4
 
 
 def detect_language(text: str, context: MessageContext) -> Language:
@@ -43,7 +41,8 @@ def _remove_dictated_text(text: str) -> str:
     return text[: min(ends, default=len(text))]
 
 
-def _compute_score(request: Request) -> int:
+def _compute_score(request: Request) -> tuple[bool, int]:
+    """Rank by a task's cue, which outweighs a title in another language, then by known words."""
     vocabulary, text = request.vocabulary, request.unquoted_text
     task, meeting, email, deal = (
         vocabulary.task,
@@ -59,8 +58,9 @@ def _compute_score(request: Request) -> int:
     ]
     spans = [match.span() for phrases in phrase_groups for match in phrases.find_all(text)]
     spans += [(match.start, match.end) for match in request.dates]
-    known_words = {word for start, end in spans for word in split_words(text[start:end])}
-    known_words |= vocabulary.function_words | vocabulary.generic_words
-    known_word_count = sum(word in known_words for word in split_words(text))
-    has_cue = task.cues.match(vocabulary.preambles.strip_start(text))
-    return known_word_count + (OPENING_CUE_WEIGHT if has_cue else 0)
+    phrase_words = {word for start, end in spans for word in split_words(text[start:end])}
+    known_words = phrase_words | vocabulary.function_words | vocabulary.generic_words
+    # The languages share many function words, so the other words of a phrase count twice.
+    word_count = sum(word in known_words for word in split_words(text))
+    word_count += len(phrase_words - vocabulary.function_words)
+    return bool(task.cues.match(request.command)), word_count

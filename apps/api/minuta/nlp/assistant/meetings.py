@@ -98,7 +98,8 @@ def _find_location_end(text: str, start: int, vocabulary: Vocabulary) -> int:
 
 
 def _build_meeting_title(text: str, vocabulary: Vocabulary) -> str:
-    if quotation := QUOTATION.search(text):
+    quotation = QUOTATION.search(text)
+    if quotation and vocabulary.meeting.nouns.match_end(text[: quotation.start()]):
         return build_title(quotation[0], vocabulary)
     text = vocabulary.preambles.strip_start(text)
     if not vocabulary.meeting.noun_phrases.match(text) and (
@@ -109,5 +110,5 @@ def _build_meeting_title(text: str, vocabulary: Vocabulary) -> str:
     marker = vocabulary.title_markers.find(text)
     # "Chamada" and "llamada" mean "called" after a noun, and "call" as the first word.
     if marker and split_words(text[: marker.start()]) and split_words(text[marker.end() :]):
-        text = text[marker.end() :]
+        text = quotation[0] if quotation else text[marker.end() :]
     return build_title(text, vocabulary)

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from functools import lru_cache
 
 from minuta.nlp.text import fold_text
 
@@ -9,8 +10,13 @@ SEPARATORS = " \t\r\n,;:.!?¿¡-–—"
 # Unlike \b, these also keep a phrase from matching part of an address, a URL or a contraction.
 PHRASE_START = r"(?<![\w@/])(?<!\w[.'])"
 PHRASE_END = r"(?![\w@]|[.']\w)"
+# Excludes the hyphen, which also separates words. An overlap would make matching exponential.
+ANY_WORD = r"[^\s-]+"
 # For a phrase that counts only after punctuation or a blanked span.
 AFTER_PUNCTUATION = r"(?<=[,.!\n]\s)"
+
+# Many phrases are tried on the same text in turn.
+_fold_text = lru_cache(maxsize=8)(fold_text)
 
 
 class Phrases:
@@ -24,14 +30,14 @@ class Phrases:
         self._regex = re.compile(f"{PHRASE_START}(?:{alternatives}){PHRASE_END}")
 
     def find(self, text: str, start: int = 0) -> re.Match[str] | None:
-        return self._regex.search(fold_text(text), start)
+        return self._regex.search(_fold_text(text), start)
 
     def find_all(self, text: str) -> Iterator[re.Match[str]]:
-        return self._regex.finditer(fold_text(text))
+        return self._regex.finditer(_fold_text(text))
 
     def match(self, text: str, start: int = 0) -> re.Match[str] | None:
         """Return the phrase that follows the index start, after any separators."""
-        return self._regex.match(fold_text(text), skip_separators(text, start))
+        return self._regex.match(_fold_text(text), skip_separators(text, start))
 
     def match_end(self, text: str) -> re.Match[str] | None:
         """Return the phrase that ends text, before any separators."""
@@ -66,6 +72,12 @@ def build_word_set(words: str) -> frozenset[str]:
 
 def skip_separators(text: str, start: int) -> int:
     return len(text) - len(text[start:].lstrip(SEPARATORS))
+
+
+def blank_matches(text: str, *patterns: re.Pattern[str]) -> str:
+    for pattern in patterns:
+        text = pattern.sub(lambda match: "\n" * len(match[0]), text)
+    return text
 
 
 def blank_span(text: str, start: int, end: int) -> str:

@@ -8,13 +8,10 @@ from minuta.nlp.assistant.names import (
     Mention,
     find_contact_mentions,
     find_proper_name_end,
-    split_words,
 )
 from minuta.nlp.assistant.phrases import skip_separators
-from minuta.nlp.assistant.request import Request
+from minuta.nlp.assistant.request import ADDRESS, Request
 from minuta.nlp.text import fold_text
-
-ADDRESS = re.compile(r"<?([\w.%+'-]+@[\w-]+(?:\.[\w-]+)*)>?")
 
 
 class RecipientReader:
@@ -108,7 +105,7 @@ class RecipientReader:
         ]
         return (
             self._text.startswith(":", index)
-            or not split_words(self._text[index:])
+            or not WORD.search(self._text, index)
             or any(phrases.match(self._text, index) for phrases in terminators)
         )
 

@@ -4,8 +4,8 @@ from collections.abc import Callable, Sequence
 from dataclasses import replace
 
 from minuta.nlp.assistant.names import Mention, find_contact_mentions, find_record_mentions
-from minuta.nlp.assistant.phrases import Phrases
-from minuta.nlp.assistant.request import Request
+from minuta.nlp.assistant.phrases import Phrases, blank_matches
+from minuta.nlp.assistant.request import ADDRESS, URL, Request
 from minuta.nlp.assistant.types import Action, Candidate, NamedRecord
 
 MAX_CANDIDATE_COUNT = 10
@@ -17,6 +17,7 @@ def find_mentions_by_type(request: Request, text: str) -> dict[str, list[Mention
     A name inside a longer one is dropped: "the Alder project" does not mention the Alder deal.
     """
     records, vocabulary = request.context.records, request.vocabulary
+    text = blank_matches(text, ADDRESS, URL)
     mentions_by_type = {
         "project": _find_typed_mentions(text, records.projects, vocabulary.project_nouns),
         "deal": _find_typed_mentions(text, records.deals, vocabulary.deal.nouns),

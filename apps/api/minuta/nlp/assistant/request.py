@@ -4,13 +4,14 @@ import re
 from dataclasses import dataclass
 from functools import cached_property
 
-from minuta.nlp.assistant.phrases import blank_span
+from minuta.nlp.assistant.phrases import blank_matches, blank_span
 from minuta.nlp.assistant.types import MessageContext
 from minuta.nlp.assistant.vocabulary import VOCABULARIES
 from minuta.nlp.assistant.vocabulary.types import Vocabulary
 from minuta.nlp.dates.parser import find_dates
 from minuta.nlp.dates.types import DateMatch
 
+ADDRESS = re.compile(r"<?([\w.%+'-]{1,64}@[\w-]+(?:\.[\w-]+)*)>?")
 QUOTATION = re.compile(r""""[^"]+"|“[^“”]+”|«[^«»]+»|(?<!\w)['‘].+?['’](?!\w)""")
 URL = re.compile(
     r"(?:https?://|(?<![\w.@-])[\w-]+(?:\.[\w-]+)*\.[a-z]{2,}/)\S*[\w/=]", re.IGNORECASE
@@ -29,10 +30,7 @@ class Request:
     @cached_property
     def unquoted_text(self) -> str:
         """text with its quotations and URLs blanked, because they are copied and never parsed."""
-        text = self.text
-        for match in [*QUOTATION.finditer(text), *URL.finditer(text)]:
-            text = blank_span(text, *match.span())
-        return text
+        return blank_matches(self.text, QUOTATION, URL)
 
     @cached_property
     def dates(self) -> list[DateMatch]:

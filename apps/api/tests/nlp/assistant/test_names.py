@@ -39,7 +39,14 @@ def test_record_is_found_by_part_of_its_name(title, field_name, expected_record)
 
 @pytest.mark.parametrize(
     "title",
-    ["pay the bill", "call Rui Lopes", "call Pedro Costa", "park the van", "plan a renewal"],
+    [
+        "pay the bill",
+        "call Rui Lopes",
+        "call Pedro Costa",
+        "park the van",
+        "invite rui@elm.example",
+        "plan a renewal",
+    ],
 )
 def test_ordinary_word_or_other_person_links_nothing(title):
     action = parse_action(f"remind me to {title}")

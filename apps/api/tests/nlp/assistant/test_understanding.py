@@ -75,6 +75,7 @@ def test_other_utterance_gets_no_action(text):
         ("Create a task to print it and schedule a call with Rui at 10", [TASK, MEETING]),
         ("Remind me to call Rui tomorrow and pay the invoice on Friday", [TASK, TASK]),
         ("Email Rui saying thanks and remind me to call him on Friday", [EMAIL, TASK]),
+        ("Create a task to call the bank and another to send the invoice", [TASK, TASK]),
         ("Mark Alder renewal as won and Birch pilot as lost", [DEAL, DEAL]),
         ("Ganhamos o negócio da Alder. Marca uma reunião com o Rui sexta às 9", [DEAL, MEETING]),
         ("recuerdame pagar el iva y envia un correo a rui", [TASK, EMAIL]),
@@ -98,6 +99,11 @@ def test_body_can_be_in_another_language_than_the_instruction():
     body = "olá, o contrato está pronto para a assinatura"
 
     assert parse_action(f"Email Rui saying {body}").fields["body"] == body
+
+
+@pytest.mark.parametrize("verb", ["create", "marca", "envía"])
+def test_long_hyphenated_word_does_not_cause_exponential_backtracking(verb):
+    assert len(parse_actions(f"{verb} {'x-' * 900}")) <= 1
 
 
 def test_combining_accents_are_understood():

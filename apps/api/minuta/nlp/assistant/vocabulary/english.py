@@ -1,4 +1,4 @@
-from minuta.nlp.assistant.phrases import AFTER_PUNCTUATION, Phrases, build_word_set
+from minuta.nlp.assistant.phrases import AFTER_PUNCTUATION, ANY_WORD, Phrases, build_word_set
 from minuta.nlp.assistant.vocabulary.types import (
     DealVocabulary,
     EmailVocabulary,
@@ -7,7 +7,6 @@ from minuta.nlp.assistant.vocabulary.types import (
     Vocabulary,
 )
 
-WORD = r"[^\s]+"
 CREATE = (
     "(create|add( in)?|make|set( ?up)?|put( in)?|schedule|book|arrange|organi[sz]e|plan|log"
     "|place|include|pencil in|block( out| off)?)"
@@ -30,7 +29,8 @@ IT_IS = "(it's|it is|this is|that's|make it|mark it( as)?|set it to|with|as)( an
 TASK_VOCABULARY = TaskVocabulary(
     cues=Phrases(
         rf"({CREATE}|give|send|need|want)( me)?( {ARTICLE})?( {TASK_ADJECTIVE})* {TASK}s?",
-        rf"^\s*((an?|another) )?({TASK_ADJECTIVE} )*{TASK}",
+        rf"^\s*((an?|another) )?({TASK_ADJECTIVE} )*(?!todo ){TASK}",
+        r"^\s*another( one)?(?= to )",
         r"remind (me|us)(?! (what|who|where|which|how)\b)",
         "(make|take|add|leave) a note",
         "note to self",
@@ -74,18 +74,19 @@ TASK_VOCABULARY = TaskVocabulary(
 
 MEETING_VOCABULARY = MeetingVocabulary(
     cues=Phrases(
-        rf"{CREATE}( {WORD}){{1,4}}? (?<!to\s){MEETING}",
+        rf"{CREATE}( {ANY_WORD}){{1,5}}? (?<!to\s){MEETING}",
         rf"{CREATE} (?!call (?!with)\w){MEETING}",
-        f"(i|we)( have| need| want|'d like) an?( {WORD})? {MEETING}",
-        f"invite( {WORD}){{1,6}} (to|for) an?( {WORD})? {MEETING}",
-        f"(book|block|set up)( {WORD}){{0,3}} (review|slot|time)",
+        f"(i|we)( have| need| want|'d like) an?( {ANY_WORD})? {MEETING}",
+        f"invite( {ANY_WORD}){{1,6}} (to|for) an?( {ANY_WORD})? {MEETING}",
+        f"(book|block|set up)( {ANY_WORD}){{0,3}} (review|slot|time)",
+        f"(book|block|get|find)( {ANY_WORD}){{1,4}} (minutes|hours?) with",
         "schedule(?! for)|meet",
     ),
     verbless_cues=Phrases(
-        rf"((an?|another|new) )?({WORD} )?{MEETING} with", f"(new|another) {MEETING}"
+        rf"((an?|another|new) )?({ANY_WORD} )?{MEETING} with", f"(new|another) {MEETING}"
     ),
     nouns=Phrases(f"{MEETING}s?|calendar"),
-    noun_phrases=Phrases(rf"(an? )?((?!(the|my|next)\b){WORD} )?{MEETING}"),
+    noun_phrases=Phrases(rf"(an? )?((?!(the|my|next)\b){ANY_WORD} )?{MEETING}"),
     containers=Phrases("(to|on|in|into|onto)( my| the| our)? (calendar|schedule|diary)"),
     link_markers=Phrases("(the )?((call|meeting|video) )?(link|url)( is)?|at|on|via|using|with"),
     location_markers=Phrases("(with )?(the )?(location|venue)( is)?"),
@@ -99,12 +100,12 @@ MEETING_VOCABULARY = MeetingVocabulary(
 
 EMAIL_VOCABULARY = EmailVocabulary(
     cues=Phrases(
-        rf"{SEND}(?! me\b)( {WORD}){{0,5}}? {EMAIL}",
+        rf"{SEND}(?! me\b)( {ANY_WORD}){{0,5}}? {EMAIL}",
         rf"(create|start|prepare|new)( {ARTICLE})?( {EMAIL_ADJECTIVE})* {EMAIL}",
-        rf"{SEND}( {WORD}){{0,6}}? {WORD}@{WORD}",
-        rf"{SEND}( {WORD}){{1,2}} a( {EMAIL_ADJECTIVE})? (note|line)|send a note to",
+        rf"{SEND}( {ANY_WORD}){{0,6}}? {ANY_WORD}@{ANY_WORD}",
+        rf"{SEND}( {ANY_WORD}){{1,2}} a( {EMAIL_ADJECTIVE})? (note|line)|send a note to",
         rf"(e ?mail|mail|message|tell)(?= {NOT_A_RECIPIENT}\w)",
-        rf"let {NOT_A_RECIPIENT}({WORD} ){{1,4}}know",
+        rf"let {NOT_A_RECIPIENT}({ANY_WORD} ){{1,4}}know",
         "write( back)? to|reply|respond",
     ),
     channels=Phrases("(by|via|through|over) e ?mail"),
@@ -124,7 +125,7 @@ EMAIL_VOCABULARY = EmailVocabulary(
     purposes=Phrases(rf"\w+ing {PRONOUN}", "wishing|confirming|apologi[sz]ing|requesting"),
     body_markers=Phrases(
         "((with|and) )?((the|a) )?body( is| saying)?",
-        "(with|and) (the )?(message|text)( is)?|(message|text)(?=:)",
+        "(with|and) (the )?(message|text)( is)?|(message|text|this|the following)(?=:)",
         "(saying|(and|to) say|(that|which) says)( that)?",
         f"(telling|(and|to) tell) {PRONOUN}( that)?",
         f"(letting|(and|to) let) {PRONOUN} know( that)?",
@@ -189,7 +190,7 @@ ENGLISH = Vocabulary(
     questions=Phrases(
         "(what|where|who|how)('s)?|when('s)?(?! (i|we) )|which|why|whose|any(thing)?",
         "is|are|am|was|were|did|does|has|(do|have|will|should) (i|we|you)",
-        "show|open(?! an? )|list|read|display|search|look|know|see|view|(tell|let) (me|us)",
+        "show|open (my|the) calendar|list|read|display|search|look|know|see|view|(tell|let) (me|us)",
         "check( on)? (my|if|for|whether|all|any)|remind me (what|who|where|which|how)",
     ),
     negations=Phrases(
@@ -203,10 +204,10 @@ ENGLISH = Vocabulary(
     reports=Phrases("sent|e ?mailed|wrote|replied|received|scheduled|booked|created"),
     other_requests=Phrases(
         "(add|save|put) .* (to|in|as) (my |a )?(new )?contacts?|(alert|notify) me if",
-        rf"re ?schedule|rename|snooze|(move|postpone|push|change)( {WORD}){{0,3}} {MEETING}",
-        rf"(mark|set) .* (as|to) (done|completed?)|(complete|finish)( {WORD}){{0,3}} {TASK}",
+        rf"re ?schedule|rename|snooze|(move|postpone|push|change)( {ANY_WORD}){{0,3}} {MEETING}",
+        rf"(mark|set) .* (as|to) (done|completed?)|(complete|finish)( {ANY_WORD}){{0,3}} {TASK}",
         f"(create|add|new)( {ARTICLE})?( new)? (contact|company|project|deal)(?! {MEETING})",
-        f"({ARTICLE} )?{MEETING}( {WORD}){{0,4}} (was|went)|(i|we) (had|already)",
+        f"({ARTICLE} )?{MEETING}( {ANY_WORD}){{0,4}} (was|went)|(i|we) (had|already)",
     ),
     creation_verbs=Phrases(
         f"({CREATE}|(i|we)( have| need| want|'d like))( me| us)?( {ARTICLE})?( new)?",

@@ -1,6 +1,6 @@
 """Brazilian and European Portuguese."""
 
-from minuta.nlp.assistant.phrases import AFTER_PUNCTUATION, Phrases, build_word_set
+from minuta.nlp.assistant.phrases import AFTER_PUNCTUATION, ANY_WORD, Phrases, build_word_set
 from minuta.nlp.assistant.vocabulary.types import (
     DealVocabulary,
     EmailVocabulary,
@@ -9,7 +9,6 @@ from minuta.nlp.assistant.vocabulary.types import (
     Vocabulary,
 )
 
-WORD = r"[^\s]+"
 CREATE = (
     "((cri|adicion|agend|program|anot|acrescent|configur|organiz|combin|reserv|registr?|bot)(ar?|e)"
     "|(mar|colo)(car?|que)|defin(ir|e|a)|inclu(ir|i|a)|inser(ir|e)|insira|faz(er)?|faça|põe|ponha)"
@@ -33,7 +32,7 @@ TASK_VOCABULARY = TaskVocabulary(
     cues=Phrases(
         f"({CREATE}|{SEND} me|abr(ir|e|a)(?= uma)|preciso de|quero)( me)?"
         f"( {ARTICLE})?( nov[oa])? {TASK}s?( nov[oa])?",
-        rf"^\s*((uma?|outr[oa]) )?(nov[oa] )?{TASK}",
+        rf"^\s*((uma?|outr[oa]) )?(nov[oa] )?{TASK}|^\s*outr[oa](?= (para|pra) \w+r\b)",
         rf"(me {REMIND}|{REMIND} ?me)(?! (o que|qual|quais|quem|onde)\b)",
         "anot(ar?|e)( aí| que|(?=:| [a-z]+[aei]r ))",
     ),
@@ -77,13 +76,13 @@ TASK_VOCABULARY = TaskVocabulary(
 
 MEETING_VOCABULARY = MeetingVocabulary(
     cues=Phrases(
-        f"{CREATE}( {WORD}){{0,4}}? {MEETING}",
+        f"{CREATE}( {ANY_WORD}){{0,4}}? {MEETING}",
         f"(quero|preciso de) uma? {MEETING} com",
-        f"convid(ar?|e)( {WORD}){{1,7}} {TO} uma? {MEETING}",
+        f"convid(ar?|e)( {ANY_WORD}){{1,7}} {TO} uma? {MEETING}",
         "agend(ar|e)|(me (reunir|encontrar)|(reunir|encontrar)( me)?) com",
     ),
     verbless_cues=Phrases(
-        f"((uma?|outr[oa]) )?{MEETING}( {WORD}){{0,3}} com", f"(nov|outr)[oa] {MEETING}"
+        f"((uma?|outr[oa]) )?{MEETING}( {ANY_WORD}){{0,3}} com", f"(nov|outr)[oa] {MEETING}"
     ),
     nouns=Phrases(f"{MEETING}s?|reuniões|calendário|agenda"),
     noun_phrases=Phrases(f"(uma? )?{MEETING}"),
@@ -100,11 +99,11 @@ MEETING_VOCABULARY = MeetingVocabulary(
 
 EMAIL_VOCABULARY = EmailVocabulary(
     cues=Phrases(
-        rf"{SEND}(?! me\b)( {WORD}){{0,5}}? {EMAIL}",
+        rf"{SEND}(?! me\b)( {ANY_WORD}){{0,5}}? {EMAIL}",
         f"(cri(ar?|e)|prepar(ar?|e)|faz(er)?|faça|nov[oa])( {ARTICLE})?( nov[oa])? {EMAIL}",
-        f"{SEND}( {WORD}){{0,6}}? {WORD}@{WORD}",
+        f"{SEND}( {ANY_WORD}){{0,6}}? {ANY_WORD}@{ANY_WORD}",
         f"(e ?mail|escrev(er?|a)) (para|pra|pro|ao)|{REPLY}",
-        f"({TELL}|avisar|escrev(er?|a)) ({TO}|o)( {WORD}){{1,5}}? (que|se|dizendo|a dizer)",
+        f"({TELL}|avisar|escrev(er?|a)) ({TO}|o)( {ANY_WORD}){{1,5}}? (que|se|dizendo|a dizer)",
     ),
     channels=Phrases("(por|via) (e ?mail|correio eletrónico)"),
     verbs=Phrases(
@@ -129,7 +128,7 @@ EMAIL_VOCABULARY = EmailVocabulary(
     ),
     body_markers=Phrases(
         "((com|e) )?(n?o )?corpo( é)?",
-        "(com|e) ([oa] )?(mensagem|texto)|(mensagem|texto)(?=:)",
+        "(com|e) ([oa] )?(mensagem|texto)|(mensagem|texto|o seguinte)(?=:)",
         "(dizendo|avisando|informando|falando(?! sobre)|que diga)( lhe)?( que)?",
         "((a|para) (dizer|avisar|informar)|e (diz|diga|avis[ae]|fal[ae]))( lhe)?( que)?",
         "(perguntando|a perguntar)(?! sobre)( lhe)?",
@@ -191,7 +190,7 @@ PORTUGUESE = Vocabulary(
         "o que|que|qual|quais|quando(?! eu )|onde|(com )?quem|como|quant[oa]s?|por ?que",
         "a que horas|(diz(er)?|diga|informar?) me|me (diz|diga|fala)",
         "há|existem?|(eu )?(tenho|tem) (algum|alguma|algo)|algum|alguma|(eu )?recebi|será|cadê",
-        "abr(ir|e|a)(?! uma? | e ?mail)|(dá me|me d[áê]) [oa]s",
+        "abr(ir|e|a) .*(calendário|agenda)|(dá me|me d[áê]) [oa]s",
         "(me )?(mostr(ar?|e)|list(ar|e))|ler|lê|leia|ver|saber|procur(ar?|e)|verifi(car?|que)",
         f"(me {REMIND}|{REMIND} me) (o que|qual|quais|quem|onde)",
     ),
@@ -205,10 +204,10 @@ PORTUGUESE = Vocabulary(
         "(adicion|guard|salv)(ar?|e) .* (aos|nos|como|lista de) (meus |novo )?contac?tos?",
         f"(me {ALERT}|{ALERT} me) se",
         "remar(car?|que)|reagend(ar?|e)|renome(ar|ia|ie)",
-        f"((adi|mud|alter|pass)(ar?|e)|mov(er?|a))( {WORD}){{0,2}} {MEETING}",
+        f"((adi|mud|alter|pass)(ar?|e)|mov(er?|a))( {ANY_WORD}){{0,2}} {MEETING}",
         f"mar(car?|que) .* como (feit|concluíd)[oa]|conclu(ir|i|a) a {TASK}",
         f"({CREATE}(?! [oa] )|nov[oa])( uma?)?( nov[oa])? (contac?to|empresa|projec?to|negócio)",
-        f"({ARTICLE} )?{MEETING}( {WORD}){{0,4}} (foi|correu)|(eu )?(tive|já)",
+        f"({ARTICLE} )?{MEETING}( {ANY_WORD}){{0,4}} (foi|correu)|(eu )?(tive|já)",
     ),
     creation_verbs=Phrases(
         f"(me )?({CREATE}|tenho|temos|quero|preciso de)( me| aí)?( {ARTICLE})?",

@@ -1,6 +1,6 @@
 """European and Latin American Spanish."""
 
-from minuta.nlp.assistant.phrases import AFTER_PUNCTUATION, Phrases, build_word_set
+from minuta.nlp.assistant.phrases import AFTER_PUNCTUATION, ANY_WORD, Phrases, build_word_set
 from minuta.nlp.assistant.vocabulary.types import (
     DealVocabulary,
     EmailVocabulary,
@@ -9,7 +9,6 @@ from minuta.nlp.assistant.vocabulary.types import (
     Vocabulary,
 )
 
-WORD = r"[^\s]+"
 CREATE = (
     "((cre|agend|program|anot|apunt|configur|reserv|registr|fij|coordin)(ar?|es?)|agreg(ar?|ues?)"
     "|(mar|colo|convo)(car?|ques?)|organi(zar?|ces?)|añad(ir|e|as?)|estable(cer?|zcas?)"
@@ -32,7 +31,8 @@ IT_IS = "((que |esto )?es|con|como|de)"
 TASK_VOCABULARY = TaskVocabulary(
     cues=Phrases(
         f"({CREATE}|dame|envíame|necesito|quiero)( {ARTICLE})?( nuev[oa])? {TASK}s?( nuev[oa])?",
-        rf"^\s*((una?|otr[oa]) )?(nuev[oa] )?{TASK}",
+        rf"^\s*((una?|otr[oa]) )?(nuev[oa] )?{TASK}|^\s*otr[oa](?= para \w+r\b)",
+        "ha(z|ce)me acordar",
         rf"{REMIND_ME}(?! (cuál|cuáles|quién|dónde)\b)",
         "(anot|apunt)(ar?|e)(me)?( que|(?=:| [a-z]+[aei]r ))",
     ),
@@ -75,13 +75,13 @@ TASK_VOCABULARY = TaskVocabulary(
 
 MEETING_VOCABULARY = MeetingVocabulary(
     cues=Phrases(
-        f"{CREATE}( {WORD}){{0,4}}? {MEETING}",
+        f"{CREATE}( {ANY_WORD}){{0,4}}? {MEETING}",
         f"(quiero|necesito) una? {MEETING} con",
-        f"invit(ar?|e)( {WORD}){{1,7}} a una? {MEETING}",
+        f"invit(ar?|e)( {ANY_WORD}){{1,7}} a una? {MEETING}",
         "agend(ar|e|ame|a una?)|(reunirme|reunirnos|quedar|verme) con",
     ),
     verbless_cues=Phrases(
-        f"((una?|otr[oa]) )?{MEETING}( {WORD}){{0,3}} con", f"(nuev|otr)[oa] {MEETING}"
+        f"((una?|otr[oa]) )?{MEETING}( {ANY_WORD}){{0,3}} con", f"(nuev|otr)[oa] {MEETING}"
     ),
     nouns=Phrases(f"{MEETING}(e?s)?|calendario|agenda"),
     noun_phrases=Phrases(f"(una? )?{MEETING}"),
@@ -98,11 +98,11 @@ MEETING_VOCABULARY = MeetingVocabulary(
 
 EMAIL_VOCABULARY = EmailVocabulary(
     cues=Phrases(
-        rf"{SEND}(?! me\b)( {WORD}){{0,5}}? {EMAIL}",
+        rf"{SEND}(?! me\b)( {ANY_WORD}){{0,5}}? {EMAIL}",
         f"((cre|prepar)(ar?|e)|haz|hacer|nuev[oa])( {ARTICLE})?( nuev[oa])? {EMAIL}",
-        f"{SEND}( {WORD}){{0,6}}? {WORD}@{WORD}",
+        f"{SEND}( {ANY_WORD}){{0,6}}? {ANY_WORD}@{ANY_WORD}",
         f"(correo( electrónico)?|e ?mail|escrib(ir|e|a)(les?)?) {TO}|{REPLY}",
-        f"{TELL} {TO}( {WORD}){{1,5}}? (que|si)",
+        f"{TELL} {TO}( {ANY_WORD}){{1,5}}? (que|si)",
     ),
     channels=Phrases("(por|vía) (e ?mail|correo( electrónico)?)"),
     verbs=Phrases(f"{SEND}|{TELL}|{REPLY}|(cre|prepar)(ar?|e)|{EMAIL}"),
@@ -122,7 +122,7 @@ EMAIL_VOCABULARY = EmailVocabulary(
     purposes=Phrases("(agradecie|confirma|invita|desea|recorda)ndo(les?)?"),
     body_markers=Phrases(
         "((con|y) )?((en )?el )?cuerpo( es)?",
-        "(con|y) (el )?(mensaje|texto)|(mensaje|texto)(?=:)",
+        "(con|y) (el )?(mensaje|texto)|(mensaje|texto|lo siguiente)(?=:)",
         "((diciendo|avisando|informando)(les?)?|que diga)( (de )?que)?",
         "(para (decir|avisar|informar)(les?)?|y (di|diga|avisa)les?)( (de )?que)?",
         r"preguntando(les?)?(?! (sobre|por)\b)",
@@ -184,7 +184,7 @@ SPANISH = Vocabulary(
     questions=Phrases(
         "qué|cuál(es)?|cuándo|dónde|(con )?quién(es)?|cómo|cuánt[oa]s?|(por|a|para) qué|hay",
         "tengo (algún|alguna|algo)|algún|alguna|he recibido|recibí",
-        "dime|dígame|dame l[oa]s|abr(ir|e)(?! una? )",
+        "dime|dígame|dame l[oa]s|abr(ir|e) .*(calendario|agenda)",
         "muestra(me)?|mostrar(me)?|enséñame|listar?|leer?|léeme|ver|saber|buscar?|comprueba",
         f"{REMIND_ME} (cuál|cuáles|quién|dónde)",
     ),
@@ -198,11 +198,11 @@ SPANISH = Vocabulary(
         "(agregar?|guardar?|añad(ir|e)) .* (a|en|como) (mis? |los |nuevo )?contactos?",
         "(avísa|alérta|notifíca)r? ?me si",
         "(reprogram|reagend|renombr)(ar?|e)",
-        f"((cambi|pas|aplaz|retras)(ar?|e)|mover|mueve|pospón(er)?)( {WORD}){{0,2}} {MEETING}",
+        f"((cambi|pas|aplaz|retras)(ar?|e)|mover|mueve|pospón(er)?)( {ANY_WORD}){{0,2}} {MEETING}",
         f"mar(car?|que) .* como (hech|completad|terminad)[oa]|complet(ar?|e) la {TASK}",
         f"({CREATE}|nuev[oa])( una?)?( nuev[oa])? (contacto|empresa|proyecto)",
         "(cre(ar?|e)|añad(ir|e)|nuev[oa])( una?)?( nuev[oa])? (negocio|oportunidad|trato)",
-        f"({ARTICLE} )?{MEETING}( {WORD}){{0,4}} (fue|salió|estuvo)|(yo )?(tuve|ya)",
+        f"({ARTICLE} )?{MEETING}( {ANY_WORD}){{0,4}} (fue|salió|estuvo)|(yo )?(tuve|ya)",
     ),
     creation_verbs=Phrases(
         f"({CREATE}|tengo|tenemos|quiero|necesito)( {ARTICLE})?", "una?|otr[oa]|nuev[oa]"

@@ -190,7 +190,8 @@ ENGLISH = Vocabulary(
     questions=Phrases(
         "(what|where|who|how)('s)?|when('s)?(?! (i|we) )|which|why|whose|any(thing)?",
         "is|are|am|was|were|did|does|has|(do|have|will|should) (i|we|you)",
-        "show|open (my|the) calendar|list|read|display|search|look|know|see|view|(tell|let) (me|us)",
+        "show|list|read|display|search|look|know|see|view",
+        "(tell|let) (me|us)|open (my|the) calendar",
         "check( on)? (my|if|for|whether|all|any)|remind me (what|who|where|which|how)",
     ),
     negations=Phrases(

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSession } from './useAccount';
 import type { FieldErrors } from '../api/errors';
 import type { CreateFieldsByType, LinkableType, UpdateFieldsByType } from '../api/types';
+import { buildLinkFields } from '../lib/links';
 import type { RecordFormParams } from '../navigation/types';
 import type { Mutation, MutationFields } from '../sync/mutations';
 
@@ -29,15 +30,8 @@ export function useRecordForm<Type extends LinkableType>(
   const rejectedFields = rejectedMutation && getFieldsToCorrect(rejectedMutation, record?.notes);
 
   function createRecord(values: CreateFieldsByType[Type]): void {
-    const fromId = session.createRecord(type, { ...initialValues, ...values });
-    if (linkTo) {
-      session.createRecord('link', {
-        fromType: type,
-        fromId,
-        toType: linkTo.type,
-        toId: linkTo.id,
-      });
-    }
+    const newId = session.createRecord(type, { ...initialValues, ...values });
+    if (linkTo) session.createRecord('link', buildLinkFields({ type, id: newId }, linkTo));
   }
 
   const typeName: LinkableType = type;

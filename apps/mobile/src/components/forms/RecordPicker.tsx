@@ -1,13 +1,14 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import type { LinkableType, RecordReference } from '../../api/types';
 import { useCreateNamedRecord } from '../../hooks/useCreateNamedRecord';
-import { useRecords } from '../../hooks/useRecords';
-import { sortItems } from '../../lib/collections';
+import { useMatchingRecords } from '../../hooks/useMatchingRecords';
 import { MAX_NAME_LENGTH } from '../../lib/fieldSchemas';
 import { getRecordTitle } from '../../lib/records';
-import { containsAllTerms, foldText, splitSearchTerms } from '../../lib/text';
+import { foldText } from '../../lib/text';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Chip } from '../Chip';
@@ -43,21 +44,12 @@ export function RecordPicker<Type extends LinkableType>({
   const createNamedRecord = useCreateNamedRecord();
   const [type, setType] = useState(types[0]);
   const [query, setQuery] = useState('');
-  const records = useRecords<LinkableType>(type);
+  const matches = useMatchingRecords<LinkableType>(type, query);
+  const options = matches.filter((record) => !excludedIds?.includes(record.id));
   const name = query.trim();
-
-  const sortedRecords = useMemo(
-    () => sortItems(records, (record) => foldText(getRecordTitle(record))),
-    [records],
-  );
-  const terms = splitSearchTerms(query);
-  const matches = sortedRecords.filter(
-    (record) =>
-      !excludedIds?.includes(record.id) && containsAllTerms(getRecordTitle(record), terms),
-  );
-  const hasExactMatch = matches.some(
-    (record) => foldText(getRecordTitle(record)) === foldText(name),
-  );
+  // An excluded record counts too, or the sheet would offer to create its duplicate.
+  const isNewName =
+    name !== '' && !matches.some((record) => foldText(getRecordTitle(record)) === foldText(name));
 
   function selectRecord(id: string): void {
     onClose();
@@ -67,17 +59,19 @@ export function RecordPicker<Type extends LinkableType>({
   return (
     <Sheet title={title} onClose={onClose} isFullHeight>
       {types.length > 1 && (
-        <ChipRow>
-          {types.map((option) => (
-            <Chip
-              key={option}
-              role="tab"
-              label={t(`records.types.${option as LinkableType}`)}
-              isSelected={option === type}
-              onPress={() => setType(option)}
-            />
-          ))}
-        </ChipRow>
+        <View style={styles.types}>
+          <ChipRow isScrollable>
+            {types.map((option) => (
+              <Chip
+                key={option}
+                role="tab"
+                label={t(`records.types.${option as LinkableType}`)}
+                isSelected={option === type}
+                onPress={() => setType(option)}
+              />
+            ))}
+          </ChipRow>
+        </View>
       )}
       <SearchBox
         value={query}
@@ -85,7 +79,7 @@ export function RecordPicker<Type extends LinkableType>({
         maxLength={MAX_NAME_LENGTH}
         onChangeText={setQuery}
       />
-      {name !== '' && !hasExactMatch && (
+      {isNewName && (
         <Button
           variant="secondary"
           icon="add"
@@ -104,7 +98,7 @@ export function RecordPicker<Type extends LinkableType>({
         />
       )}
       <SectionedList
-        sections={[{ key: 'options', items: matches }]}
+        sections={[{ key: 'options', items: options }]}
         contentContainerStyle={{ padding: 0 }}
         renderItem={(record) => (
           <RecordOption
@@ -124,3 +118,8 @@ export function RecordPicker<Type extends LinkableType>({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  // The negative margin cancels the sheet's padding, so that the chips scroll from edge to edge.
+  types: { marginHorizontal: -theme.spacing.lg },
+}));

@@ -6,4 +6,6 @@ export const tasks = {
   highPriority: 'High priority',
   overdueSince: 'Overdue since {{when}}',
   overdueSinceYesterday: 'Overdue since yesterday',
+  complete: 'Mark as done',
+  sourceMeeting: 'From a meeting',
 };

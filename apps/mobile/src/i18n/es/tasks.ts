@@ -8,4 +8,6 @@ export const tasks: typeof en.tasks = {
   highPriority: 'Prioridad alta',
   overdueSince: 'Vencida desde {{when}}',
   overdueSinceYesterday: 'Vencida desde ayer',
+  complete: 'Completar tarea',
+  sourceMeeting: 'De una reunión',
 };

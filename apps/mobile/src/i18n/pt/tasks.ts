@@ -8,4 +8,6 @@ export const tasks: typeof en.tasks = {
   highPriority: 'Prioridade alta',
   overdueSince: 'Atrasada desde {{when}}',
   overdueSinceYesterday: 'Atrasada desde ontem',
+  complete: 'Concluir tarefa',
+  sourceMeeting: 'De uma reunião',
 };

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Project } from '../../api/types';
+import { useFormatters } from '../../hooks/useLocale';
+import { useRecordNavigation } from '../../hooks/useRecordNavigation';
+import { useRecord } from '../../hooks/useRecords';
+import { joinDetails } from '../../i18n/formatters';
+import { Badge } from '../Badge';
+import { ListItem } from '../ListItem';
+import { RECORD_ICONS } from '../recordIcons';
+import { Tile } from '../Tile';
+
+const STATUS_COLORS = { active: 'accent', paused: 'warning', done: 'success' } as const;
+
+type Props = { project: Project };
+
+export function ProjectListItem({ project }: Props) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { openRecord } = useRecordNavigation();
+  const company = useRecord('company', project.companyId);
+  const { status, dueDate } = project;
+
+  return (
+    <ListItem
+      title={project.name}
+      subtitle={joinDetails(
+        company?.name,
+        dueDate && t('records.dueOn', { date: formatDate(dueDate) }),
+      )}
+      leading={<Tile icon={RECORD_ICONS.project} />}
+      trailing={
+        <Badge label={t(`records.projectStatus.${status}`)} color={STATUS_COLORS[status]} />
+      }
+      onPress={() => openRecord({ type: 'project', id: project.id })}
+    />
+  );
+}

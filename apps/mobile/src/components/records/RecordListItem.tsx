@@ -1,0 +1,36 @@
+import { CompanyListItem } from './CompanyListItem';
+import { ContactListItem } from './ContactListItem';
+import { ProjectListItem } from './ProjectListItem';
+import type { RecordReference } from '../../api/types';
+import { useRecordNavigation, type OpenableType } from '../../hooks/useRecordNavigation';
+import { useTypedRecord } from '../../hooks/useTypedRecord';
+import { getRecordTitle } from '../../lib/records';
+import { DealListItem } from '../deals/DealListItem';
+import { ListItem } from '../ListItem';
+import { TaskListItem } from '../tasks/TaskListItem';
+
+type Props = RecordReference<OpenableType>;
+
+/** The row of a record of any type. It renders nothing for a deleted record. */
+export function RecordListItem(reference: Props) {
+  const { openRecord } = useRecordNavigation();
+  const typedRecord = useTypedRecord(reference);
+  if (!typedRecord) return null;
+
+  const { type, record } = typedRecord;
+  switch (type) {
+    case 'project':
+      return <ProjectListItem project={record} />;
+    case 'task':
+      return <TaskListItem task={record} />;
+    case 'deal':
+      return <DealListItem deal={record} />;
+    case 'company':
+      return <CompanyListItem company={record} />;
+    case 'contact':
+      return <ContactListItem contact={record} />;
+    case 'meeting':
+    case 'inbox_item':
+      return <ListItem title={getRecordTitle(record)} onPress={() => openRecord(reference)} />;
+  }
+}

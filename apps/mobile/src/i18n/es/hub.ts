@@ -1,0 +1,11 @@
+import type * as en from '../en';
+
+export const hub: typeof en.hub = {
+  details: 'Detalles',
+  lastMet: 'última reunión: {{date}}',
+  openDeals: 'Negocios abiertos',
+  openTasks: 'Tareas abiertas',
+  nextMeeting: 'Próxima reunión',
+  noMeeting: 'No hay',
+  recentActivity: 'Actividad reciente',
+};

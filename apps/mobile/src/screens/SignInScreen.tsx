@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { useStore } from 'zustand';
 
 import { readResponse } from '../api/client';
 import { AuthScreen } from '../components/auth/AuthScreen';
+import { HostedLoginButton } from '../components/auth/HostedLoginButton';
 import { Button } from '../components/Button';
 import { PasswordField } from '../components/forms/PasswordField';
 import { EMAIL_INPUT_PROPS, TextInputField } from '../components/forms/TextInputField';
@@ -20,7 +22,7 @@ const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const { publicApi, authStore } = useAppServices();
-  const { signIn, expiredEmail } = useStore(authStore);
+  const { signIn, expiredEmail, isAccountDeleted } = useStore(authStore);
   const form = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: expiredEmail ?? '', password: '' },
@@ -32,6 +34,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   return (
     <AuthScreen title={t('auth.signInTitle')}>
       {expiredEmail ? <Notice message={t('auth.expired')} /> : null}
+      {isAccountDeleted && <Notice tone="success" message={t('auth.accountDeleted')} />}
       <TextInputField
         control={form.control}
         name="email"
@@ -49,11 +52,19 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       />
       {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
       <Button label={t('auth.signIn')} isLoading={isSubmitting} onPress={submitForm} />
-      <Button
-        variant="text"
-        label={t('auth.goToSignUp')}
-        onPress={() => navigation.navigate('Registration')}
-      />
+      <HostedLoginButton />
+      <View>
+        <Button
+          variant="text"
+          label={t('auth.forgotPassword')}
+          onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
+        />
+        <Button
+          variant="text"
+          label={t('auth.goToSignUp')}
+          onPress={() => navigation.navigate('Registration')}
+        />
+      </View>
     </AuthScreen>
   );
 }

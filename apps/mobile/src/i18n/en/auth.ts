@@ -13,4 +13,12 @@ export const auth = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   expired: 'Please sign in again. Your unsent changes and recordings are safe on this phone.',
+  forgotPassword: 'Forgot password?',
+  hostedLogin: 'Sign in with your browser',
+  resetTitle: 'Reset your password',
+  resetIntro: "We'll e-mail you a link to choose a new password.",
+  sendResetLink: 'Send link',
+  resetLinkSent: 'If {{email}} has an account, a link is on its way. It works for 30 minutes.',
+  backToSignIn: 'Back to sign-in',
+  accountDeleted: 'Your account and its data were deleted.',
 };

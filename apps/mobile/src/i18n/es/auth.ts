@@ -15,4 +15,12 @@ export const auth: typeof en.auth = {
   showPassword: 'Mostrar contraseña',
   hidePassword: 'Ocultar contraseña',
   expired: 'Vuelve a iniciar sesión. Tus cambios y grabaciones sin enviar siguen en este teléfono.',
+  forgotPassword: '¿Olvidaste la contraseña?',
+  hostedLogin: 'Entrar con el navegador',
+  resetTitle: 'Restablece tu contraseña',
+  resetIntro: 'Te enviaremos por correo un enlace para elegir una contraseña nueva.',
+  sendResetLink: 'Enviar enlace',
+  resetLinkSent: 'Si {{email}} tiene una cuenta, el enlace va en camino. Vale durante 30 minutos.',
+  backToSignIn: 'Volver a iniciar sesión',
+  accountDeleted: 'Tu cuenta y sus datos se han eliminado.',
 };

@@ -16,4 +16,12 @@ export const auth: typeof en.auth = {
   hidePassword: 'Ocultar senha',
   expired:
     'Entre novamente. Suas alterações e gravações não enviadas estão guardadas neste celular.',
+  forgotPassword: 'Esqueceu a senha?',
+  hostedLogin: 'Entrar pelo navegador',
+  resetTitle: 'Redefina sua senha',
+  resetIntro: 'Vamos enviar por e-mail um link para você escolher uma nova senha.',
+  sendResetLink: 'Enviar link',
+  resetLinkSent: 'Se {{email}} tiver uma conta, o link está a caminho. Ele vale por 30 minutos.',
+  backToSignIn: 'Voltar para entrar',
+  accountDeleted: 'Sua conta e seus dados foram excluídos.',
 };

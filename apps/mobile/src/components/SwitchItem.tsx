@@ -1,0 +1,37 @@
+import { Switch } from 'react-native';
+import { useUnistyles } from 'react-native-unistyles';
+
+import type { IconName } from './Icon';
+import { ListItem } from './ListItem';
+import { Tile } from './Tile';
+
+type Props = {
+  title: string;
+  subtitle?: string;
+  icon: IconName;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+};
+
+/** A row of a CardList that switches a setting on or off. */
+export function SwitchItem({ title, subtitle, icon, isOn, onChange }: Props) {
+  const { colors, spacing } = useUnistyles().theme;
+
+  return (
+    <ListItem
+      title={title}
+      subtitle={subtitle}
+      leading={<Tile icon={icon} />}
+      trailingControl={
+        <Switch
+          aria-label={title}
+          value={isOn}
+          onValueChange={onChange}
+          hitSlop={spacing.md}
+          trackColor={{ false: colors.textSecondary, true: colors.primary }}
+          thumbColor={colors.onPrimary}
+        />
+      }
+    />
+  );
+}

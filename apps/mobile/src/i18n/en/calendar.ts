@@ -1,0 +1,12 @@
+export const calendar = {
+  title: 'Calendar',
+  showEvents: 'Show calendar events',
+  readOnly: 'Minuta never changes your calendars.',
+  connect: 'Show my calendar',
+  denied: "Minuta can't read your calendars. Allow access in your phone's settings.",
+  failed: "We couldn't read your calendars.",
+  untitled: 'Untitled event',
+  link: 'Link to a record',
+  linked: 'Saved as a meeting and linked.',
+  conversionHint: 'It becomes a meeting when you record it, send the bot or link it.',
+};

@@ -1,0 +1,53 @@
+export const contactImport = {
+  title: 'Import contacts',
+  introTitle: 'Bring your contacts in',
+  intro:
+    "Choose a vCard file, or a CSV from Google, Outlook, HubSpot or a spreadsheet. You'll see a preview before anything is added.",
+  chooseFile: 'Choose a file',
+  chooseOtherFile: 'Choose another file',
+  failed: "We couldn't read this file",
+  fileErrors: {
+    too_large: 'It is larger than 20 MB. Export the contacts without photos, or split the file.',
+    unsupported_file:
+      'Use a vCard, or a CSV with headers such as Name and E-mail. Save an Excel file as CSV first.',
+    malformed_csv: 'The CSV is damaged, perhaps by an unclosed quote. Export it again.',
+    too_many_contacts: 'It has more than 20,000 contacts. Split it into smaller files.',
+  },
+  preview: 'Preview',
+  otherFile: 'Another file',
+  groups: {
+    contacts: 'To add ({{count}})',
+    newCompanyNames: 'New companies ({{count}})',
+    duplicates: 'Duplicates ({{count}})',
+    rowErrors: 'Problems ({{count}})',
+  },
+  hints: {
+    contacts: 'Nothing is added until you confirm.',
+    newCompanyNames: 'These companies are created with their contacts.',
+    duplicates: 'These rows are skipped. No existing contact changes.',
+    rowErrors: 'These rows are skipped. You can fix them and import the file again.',
+  },
+  noRows: 'None in this file.',
+  nothingNew: 'This file has no new contacts.',
+  row: 'Row {{rowNumber}}',
+  earlierRow: 'row {{rowNumber}}',
+  phoneInNotes: 'Phone kept in the notes',
+  matches: {
+    email: 'Same e-mail as {{match}}',
+    phone: 'Same phone as {{match}}',
+    name: 'Same name as {{match}}',
+  },
+  rowErrors: {
+    invalid_email: "The e-mail isn't valid",
+    missing_name: 'There is no name',
+    name_too_long: 'The name is too long',
+    company_too_long: "The company's name is too long",
+    notes_too_long: 'The notes are too long',
+    damaged_card: 'The card is damaged',
+  },
+  confirm_one: 'Import {{count}} contact',
+  confirm_other: 'Import {{count}} contacts',
+  imported_one: '{{count}} contact imported.',
+  imported_other: '{{count}} contacts imported.',
+  alreadyImported: 'These contacts are already in your account.',
+};

@@ -1,0 +1,41 @@
+import type * as en from '../en';
+
+export const settings: typeof en.settings = {
+  language: 'Idioma',
+  systemLanguage: 'Igual ao do celular',
+  profile: 'Perfil',
+  emailHint: 'Você entra com este endereço. Não é possível alterá-lo.',
+  data: 'Seus dados',
+  importDetails: 'De um arquivo vCard ou CSV',
+  export: 'Exportar tudo',
+  exportDetails: 'Um ZIP com registros, notas e transcrições, sem áudio',
+  exporting: 'Preparando seu arquivo…',
+  account: 'Conta',
+  password: {
+    title: 'Alterar senha',
+    current: 'Senha atual',
+    new: 'Nova senha',
+    otherDevices: 'Seus outros aparelhos sairão da conta.',
+    changed: 'Senha alterada.',
+  },
+  signOut: {
+    action: 'Sair',
+    title: 'Sair da conta?',
+    allSent: 'Tudo está salvo na sua conta.',
+    activeRecording: 'Uma gravação está em andamento e vai parar.',
+    unsentEdits_one: '{{count}} alteração não foi enviada.',
+    unsentEdits_other: '{{count}} alterações não foram enviadas.',
+    unsentRecordings_one: '{{count}} gravação não foi enviada.',
+    unsentRecordings_other: '{{count}} gravações não foram enviadas.',
+    keptOnPhone: 'O que não foi enviado fica só neste celular até você entrar aqui de novo.',
+  },
+  deletion: {
+    title: 'Excluir conta',
+    warning: 'Isso exclui {{email}} e tudo o que há na conta. Não é possível desfazer.',
+    records: 'Projetos, tarefas, negócios, empresas e contatos',
+    meetings: 'Reuniões, gravações, transcrições e notas',
+    inbox: 'Sua entrada no Minuta. Os e-mails da sua caixa de correio continuam lá.',
+    phone: 'Tudo da conta neste celular, inclusive alterações e gravações não enviadas',
+    submit: 'Excluir minha conta',
+  },
+};

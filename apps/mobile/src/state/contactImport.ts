@@ -1,0 +1,22 @@
+import { createApiClient, readResponse, serializeFormData } from '../api/client';
+import type { Schemas } from '../api/types';
+import type { PickedFile } from '../device/files';
+import type { Session } from '../sync/session';
+
+export const MAX_CONTACT_FILE_BYTES = 20 * 1024 * 1024;
+const IMPORT_TIMEOUT_MS = 180_000;
+
+/** With dryRun the server reports the same result and creates nothing. */
+export function sendContactFile(
+  { apiUrl, authentication }: Session,
+  file: PickedFile,
+  { dryRun }: { dryRun: boolean },
+): Promise<Schemas['ImportResult']> {
+  const api = createApiClient(apiUrl, authentication.fetch, IMPORT_TIMEOUT_MS);
+  return readResponse(
+    api.POST('/contacts/import', {
+      body: { file: file.formPart, dryRun },
+      bodySerializer: serializeFormData,
+    }),
+  );
+}

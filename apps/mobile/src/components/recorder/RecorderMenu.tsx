@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RenameSheet } from './RenameSheet';
+import type { Meeting } from '../../api/types';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAudioDiscardConfirmation } from '../../hooks/useAudioDiscardConfirmation';
+import { useRecording } from '../../hooks/useRecording';
+import { MenuButton } from '../MenuButton';
+import type { MenuAction } from '../MenuSheet';
+
+type Props = { title: string; meeting: Meeting | undefined };
+
+export function RecorderMenu({ title, meeting }: Props) {
+  const { t } = useTranslation();
+  const { discardRecording } = useRecording();
+  const confirmDiscard = useAudioDiscardConfirmation();
+  const [isRenaming, setIsRenaming] = useState(false);
+  const { runAction: requestDiscard } = useAsyncAction(async () => {
+    if (await confirmDiscard()) await discardRecording();
+  });
+
+  const renameAction: MenuAction = {
+    label: t('recorder.rename'),
+    icon: 'create-outline',
+    onPress: () => setIsRenaming(true),
+  };
+  const discardAction: MenuAction = {
+    label: t('recorder.discard'),
+    icon: 'trash-outline',
+    onPress: requestDiscard,
+    isDestructive: true,
+  };
+
+  return (
+    <>
+      <MenuButton
+        title={title}
+        actions={meeting ? [renameAction, discardAction] : [discardAction]}
+      />
+      {meeting && isRenaming && (
+        <RenameSheet meeting={meeting} onClose={() => setIsRenaming(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import {
+  createRecordedMeeting,
+  markMeetingRecording,
+  resetMeetingStatus,
+} from './recordedMeetings';
+import { startRecorderMonitor } from './recorderMonitor';
+import type { RecordingContext } from './recordingContext';
+import { getElapsedMs } from './recordingStore';
+import { MAX_RECORDING_MS } from '../../lib/recordingLimits';
+import { formatRecordedAt, getMeetingDurationMin } from '../../lib/recordingTimes';
+
+// The native timer and the phone's clock do not start at exactly the same instant.
+const LIMIT_TOLERANCE_MS = 5000;
+
+/** One use of the microphone for a meeting. After stop or discard, its functions do nothing. */
+export type Capture = {
+  setPaused: (isPaused: boolean) => void;
+  getDecibels: () => number;
+  stop: () => Promise<void>;
+  discard: () => Promise<void>;
+};
+
+/** Starts recording for existingMeetingId, or for a new meeting without it. */
+export async function startCapture(
+  context: RecordingContext,
+  existingMeetingId: string | undefined,
+): Promise<Capture> {
+  const { session, environment, store, uploadQueue, notesDraft } = context;
+  const { device, i18n, localeStore, toastStore } = environment;
+  const recorder = await device.microphone.prepareRecorder({
+    maxDurationMs: MAX_RECORDING_MS,
+    runsInBackground: true,
+    onFinish: stopAutomatically,
+  });
+  const meetingId = existingMeetingId ?? device.system.generateId();
+  const startsAt = new Date(device.system.getTimeMs()).toISOString();
+  const source = {
+    id: device.system.generateId(),
+    meetingId,
+    path: recorder.path,
+    recordedAt: formatRecordedAt(startsAt, localeStore.getState().clock.timeZone),
+  };
+  const findMeeting = () => session.store.getState().records.meeting.get(meetingId);
+  let isOpen = true;
+
+  try {
+    uploadQueue.registerUpload(source);
+    recorder.record();
+  } catch (error) {
+    await Promise.all([recorder.stop(), uploadQueue.removeUpload(source)]);
+    throw error;
+  }
+  if (existingMeetingId) markMeetingRecording(session, meetingId);
+  else createRecordedMeeting(context, meetingId, startsAt);
+  const monitor = startRecorderMonitor(context, {
+    recorder,
+    meetingId,
+    onLimit: stopAutomatically,
+  });
+
+  /** A recorder that the system stopped while timers slept no longer knows its duration. */
+  function measureDurationMs(): number {
+    const { active } = store.getState();
+    const estimatedMs = active ? getElapsedMs(active, device.system.getTimeMs()) : 0;
+    return Math.max(recorder.getStatus().elapsedMs, estimatedMs);
+  }
+
+  async function closeRecorder(): Promise<void> {
+    isOpen = false;
+    monitor.stopMonitoring();
+    notesDraft.commitNotes();
+    // The audio that was written so far is valid even when closing the file fails.
+    await recorder.stop().catch(() => undefined);
+  }
+
+  async function stop(): Promise<void> {
+    if (!isOpen) return;
+    if (!existingMeetingId && findMeeting()) {
+      const durationMin = getMeetingDurationMin(measureDurationMs());
+      session.updateRecord('meeting', meetingId, { durationMin });
+    }
+    await closeRecorder();
+    uploadQueue.enqueueUpload(source);
+    store.setState({ active: null });
+  }
+
+  function stopAutomatically(): void {
+    const isAtLimit = measureDurationMs() >= MAX_RECORDING_MS - LIMIT_TOLERANCE_MS;
+    const message = i18n.t(isAtLimit ? 'recorder.stoppedAtLimit' : 'recorder.stoppedBySystem');
+    toastStore.getState().showToast({ message });
+    void stop();
+  }
+
+  async function discard(): Promise<void> {
+    if (!isOpen) return;
+    await closeRecorder();
+    store.setState({ active: null });
+    const isUnusedMeeting = !existingMeetingId && findMeeting()?.notes === '';
+    if (isUnusedMeeting) session.deleteRecord('meeting', meetingId);
+    else resetMeetingStatus(context, meetingId);
+    await uploadQueue.removeUpload(source);
+  }
+
+  return {
+    setPaused(isPaused) {
+      if (isOpen) monitor.setPaused(isPaused);
+    },
+    getDecibels: () => (isOpen ? recorder.getDecibels() : -Infinity),
+    stop,
+    discard,
+  };
+}

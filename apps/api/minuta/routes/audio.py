@@ -10,7 +10,7 @@ from minuta.routes.authentication import (
 )
 from minuta.routes.limits import limit_body_size
 from minuta.routes.multipart import parse_multipart
-from minuta.schemas.audio import AudioChunkSchema, UploadProgressSchema
+from minuta.schemas.audio import AudioChunkSchema, AudioQuerySchema, UploadProgressSchema
 from minuta.services.audio_uploads import AudioChunk, UploadProgress, append_audio_chunk
 from minuta.services.meeting_audio import detect_media_type, get_audio_file
 from minuta.services.records import Fields
@@ -31,11 +31,12 @@ def upload_audio_chunk(fields: Fields, id: UUID) -> UploadProgress:
 
 
 @blueprint.get("/<uuid:id>/audio")
+@blueprint.arguments(AudioQuerySchema, location="query")
 @blueprint.response(200, BINARY_SCHEMA, content_type="audio/*")
 @blueprint.alt_response(206, schema=BINARY_SCHEMA, content_type="audio/*", success=True)
-def get_audio(id: UUID) -> Response:
+def get_audio(query: Fields, id: UUID) -> Response:
     """Return the meeting's audio. Supports Range."""
-    file = get_audio_file(get_current_user_id(), id)
+    file = get_audio_file(get_current_user_id(), id, is_for_playback=query["playback"])
     response = send_file(file, detect_media_type(file).content_type)
     response.cache_control.private = True
     response.headers["X-Content-Type-Options"] = "nosniff"

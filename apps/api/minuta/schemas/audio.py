@@ -28,6 +28,13 @@ class UploadProgressSchema(ResponseSchema):
     is_complete = fields.Boolean(metadata={"description": "The client may delete its file."})
 
 
+class AudioQuerySchema(ApiSchema):
+    playback = fields.Boolean(
+        load_default=False,
+        metadata={"description": "Return the M4A copy, in which every player can seek exactly."},
+    )
+
+
 class VoiceClipSchema(ApiSchema):
     audio = FileContent(required=True)
 

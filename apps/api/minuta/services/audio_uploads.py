@@ -49,15 +49,14 @@ class UploadProgress:
 
 def append_audio_chunk(owner: User, meeting_id: UUID, chunk: AudioChunk) -> UploadProgress:
     """Store chunk if it is the next one of its upload, and start processing after the last."""
-    owner_id = owner.id
     with suppress(RecordDeletedError):
-        get_record_for_write(owner_id, Meeting, meeting_id)
+        get_record_for_write(owner.id, Meeting, meeting_id)
     _validate_chunk(chunk)
     if chunk.offset == 0:
         _register_upload(owner, meeting_id, chunk)
 
     # Only the upload's row is locked during the write, so the owner's other requests proceed.
-    upload = _lock_upload(owner_id, chunk.upload_id)
+    upload = _lock_upload(owner.id, chunk.upload_id)
     if upload is None:
         return UploadProgress(meeting_id)
     _store_chunk(upload, chunk)
@@ -65,7 +64,7 @@ def append_audio_chunk(owner: User, meeting_id: UUID, chunk: AudioChunk) -> Uplo
 
     if upload.received_bytes < upload.total_bytes:
         return UploadProgress(meeting_id, upload.received_bytes)
-    return _complete_upload(owner_id, meeting_id, chunk.upload_id)
+    return _complete_upload(owner.id, meeting_id, chunk.upload_id)
 
 
 def delete_abandoned_uploads() -> None:
@@ -129,7 +128,8 @@ def _store_chunk(upload: AudioUpload, chunk: AudioChunk) -> None:
 def _complete_upload(owner_id: UUID, meeting_id: UUID, upload_id: UUID) -> UploadProgress:
     with begin_write(owner_id) as transaction:
         upload = _lock_upload(owner_id, upload_id)
-        if upload is None:
+        # Deleting the meeting can discard the upload before the owner's lock is acquired.
+        if upload is None or upload.received_bytes < upload.total_bytes:
             return UploadProgress(meeting_id)
         if not upload.is_complete:
             recorded_at = datetime.fromisoformat(upload.recorded_at)

@@ -1,5 +1,6 @@
 """Names and merges the speakers of a meeting."""
 
+from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
@@ -31,29 +32,23 @@ def update_speaker(transaction: WriteTransaction, speaker: Speaker, fields: Fiel
     """Name or merge speaker. Only a change has side effects, so a replay has none."""
     meeting = db.session.get_one(Meeting, speaker.meeting_id)
     refuse_while_processing(meeting)
-    previous_identities = {other: _get_identity(other) for other in list_speakers(meeting.id)}
-    previous_target = resolve_speaker(speaker)
+    previous_identities = {other: _resolve_identity(other) for other in list_speakers(meeting.id)}
     previous_version = speaker.version
 
     update_record(transaction, speaker, _complete_identity(_check_merge(speaker, fields)))
     if speaker.version == previous_version:
         return speaker
 
-    target = resolve_speaker(speaker)
-    if target not in (speaker, previous_target) and _get_identity(target) == UNNAMED:
-        # Merging a named speaker into an unnamed one must not lose the name.
-        identity = Identity(speaker.contact_id, speaker.is_owner)
-        edited_at = get_edit_time(transaction, fields)
-        if identity != UNNAMED:
-            update_record(transaction, target, {**identity._asdict(), "updated_at": edited_at})
+    if fields.get("merged_into_id"):
+        _copy_name_to_target(transaction, speaker, get_edit_time(transaction, fields))
     for other, previous_identity in previous_identities.items():
-        if _get_identity(other) != previous_identity:
+        if _resolve_identity(other) != previous_identity:
             _apply_identity(transaction, meeting, other)
     increment_transcript_revision(transaction, meeting)
     return speaker
 
 
-def _get_identity(speaker: Speaker) -> Identity:
+def _resolve_identity(speaker: Speaker) -> Identity:
     target = resolve_speaker(speaker)
     return Identity(target.contact_id, target.is_owner)
 
@@ -77,9 +72,19 @@ def _check_merge(speaker: Speaker, fields: Fields) -> Fields:
     return fields
 
 
+def _copy_name_to_target(
+    transaction: WriteTransaction, speaker: Speaker, edited_at: datetime
+) -> None:
+    """Keep the name of speaker when it was merged into an unnamed speaker."""
+    identity = Identity(speaker.contact_id, speaker.is_owner)
+    if identity != UNNAMED and _resolve_identity(speaker) == UNNAMED:
+        fields = {**identity._asdict(), "updated_at": edited_at}
+        update_record(transaction, resolve_speaker(speaker), fields)
+
+
 def _apply_identity(transaction: WriteTransaction, meeting: Meeting, speaker: Speaker) -> None:
     """Link the speaker's contact to meeting, and suggest it for the speaker's pending steps."""
-    contact_id = _get_identity(speaker).contact_id
+    contact_id = _resolve_identity(speaker).contact_id
     if contact_id:
         link_records(transaction, meeting, db.session.get_one(Contact, contact_id))
     pending_steps = db.session.scalars(

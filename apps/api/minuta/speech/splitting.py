@@ -39,8 +39,9 @@ def split_recording(audio_file: Path, output_directory: Path) -> SplitRecording:
         audio_file.open("rb") as source,
         av.open(playback_file, "w", options={"movflags": "faststart"}) as playback,
     ):
-        stream = playback.add_stream("aac", SAMPLE_RATE, {"aac_coder": "fast"}, layout="mono")
-        stream.bit_rate = PLAYBACK_BIT_RATE
+        stream = playback.add_stream(
+            "aac", SAMPLE_RATE, {"aac_coder": "fast"}, layout="mono", bit_rate=PLAYBACK_BIT_RATE
+        )
         for part in split_into_parts(decode_audio(source, MAX_RECORDING_SECONDS)):
             part_files[part.start_ms] = output_directory / f"{part.start_ms}.pcm"
             part.samples.tofile(part_files[part.start_ms])

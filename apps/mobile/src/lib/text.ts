@@ -1,8 +1,14 @@
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// Phone keyboards type these for an apostrophe.
+const CURLY_APOSTROPHES = /[‘’]/g;
 
-/** Returns text in lower case and without accents, for matching and sorting. */
+/** Returns text in lower case and without accents, as the server's fold_text does. */
 export function foldText(text: string): string {
-  return text.normalize('NFD').replace(COMBINING_MARKS, '').toLowerCase();
+  return text
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(CURLY_APOSTROPHES, "'")
+    .toLowerCase();
 }
 
 export function splitSearchTerms(query: string): string[] {

@@ -30,7 +30,7 @@ const DETAIL_FIELDS: { [Type in IndexedType]: (keyof RecordByType[Type])[] } = {
   deal: ['notes'],
   company: ['domain', 'notes'],
   contact: ['email', 'phone', 'notes'],
-  inbox_item: ['sender', 'snippet', 'senderAddress'],
+  inbox_item: ['sender', 'senderAddress', 'snippet'],
   summary: ['text'],
 };
 

@@ -36,6 +36,8 @@ export function SearchHitItem({ hit, terms, onPress }: Props) {
         return t(`records.projectStatus.${record.status}`);
       case 'deal':
         return t(`records.stage.${record.stage}`);
+      case 'inbox_item':
+        return formatters.formatDateTime(record.receivedAt);
       default:
         return null;
     }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -11,7 +11,7 @@ import type { SearchGroup } from '../../lib/search';
 import type { SearchHit, SearchType } from '../../lib/searchIndex';
 import { FirstSyncGate } from '../FirstSyncGate';
 import { Notice } from '../Notice';
-import { SectionedList, type ListSection } from '../SectionedList';
+import { SectionedList, type ListSection, type SectionedListRef } from '../SectionedList';
 import { Spinner } from '../Spinner';
 import { StatusMessage } from '../StatusMessage';
 
@@ -25,6 +25,11 @@ export function SearchResults({ search }: Props) {
   const navigation = useNavigation();
   const { openRecord } = useRecordNavigation();
   const [expandedTypes, setExpandedTypes] = useState<SearchType[]>([]);
+  const listRef = useRef<SectionedListRef<SearchHit>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [terms]);
 
   function openHit(hit: SearchHit): void {
     saveSearch();
@@ -58,6 +63,8 @@ export function SearchResults({ search }: Props) {
 
   return (
     <SectionedList
+      ref={listRef}
+      keyboardDismissMode="on-drag"
       sections={groups.map(buildSection)}
       renderItem={(hit) => <SearchHitItem hit={hit} terms={terms} onPress={() => openHit(hit)} />}
       ListHeaderComponent={<ServerSearchNotice status={serverStatus} onRetry={retrySearch} />}

@@ -40,8 +40,9 @@ export function TodayList() {
   };
 
   // The initial values make the new task appear in the section that it was added from.
-  const buildAddAction = (initialValues: Partial<Task>) => ({
+  const buildAddAction = (sectionTitle: string, initialValues: Partial<Task>) => ({
     label: t('tasks.add'),
+    accessibilityLabel: `${t('tasks.add')}: ${sectionTitle}`,
     onPress: () => openForm('task', { initialValues }),
   });
 
@@ -49,14 +50,17 @@ export function TodayList() {
     {
       key: 'priorities',
       title: t('today.priorities'),
-      action: buildAddAction({ priority: 'high' }),
+      action: buildAddAction(t('today.priorities'), { priority: 'high' }),
       items: priorityTasks,
       emptyRow: <ListItem title={t('today.noPriorities')} subtitle={t('today.noPrioritiesHint')} />,
     },
     {
       key: 'due',
       title: t('today.due'),
-      action: dueTasks.length > 0 ? seeAllAction : buildAddAction({ dueDate: clock.today }),
+      action:
+        dueTasks.length > 0
+          ? seeAllAction
+          : buildAddAction(t('today.due'), { dueDate: clock.today }),
       items: dueTasks,
       emptyRow: <ListItem title={t('today.nothingDue')} subtitle={t('today.nothingDueHint')} />,
     },

@@ -1,0 +1,7 @@
+import type { LiveActivity } from '../../src/device/liveActivity';
+
+export const browserLiveActivity: LiveActivity = {
+  startActivity: () => null,
+  updateActivity: () => {},
+  endActivity: () => {},
+};

@@ -1,0 +1,3 @@
+import type { Shortcuts } from '../../src/device/shortcuts';
+
+export const browserShortcuts: Shortcuts = { hasVoicePhrases: true };

@@ -1,0 +1,5 @@
+import type { Shortcuts } from '../../../src/device/shortcuts';
+
+export function createTestShortcuts(): Shortcuts {
+  return { hasVoicePhrases: true };
+}

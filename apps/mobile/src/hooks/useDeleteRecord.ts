@@ -7,11 +7,8 @@ import { useToast } from './useToast';
 import type { RecordReference } from '../api/types';
 import { getRecordTitle } from '../lib/records';
 
-/**
- * Returns a function that asks for confirmation, deletes a record and closes the screens that
- * show it. The function resolves to whether the record was deleted.
- */
-export function useDeleteRecord(): (reference: RecordReference) => Promise<boolean> {
+/** Returns a function that asks for confirmation, deletes a record and closes its screens. */
+export function useDeleteRecord(): (reference: RecordReference) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
@@ -38,11 +35,10 @@ export function useDeleteRecord(): (reference: RecordReference) => Promise<boole
       cancelLabel: t('common.cancel'),
       isDestructive: true,
     });
-    if (!isConfirmed) return false;
+    if (!isConfirmed) return;
 
     closeRecordScreens(id);
     session.deleteRecord(type, id);
     showMessage(t('records.deletion.done', { name }));
-    return true;
   };
 }

@@ -57,7 +57,7 @@ function getStatus(record: WorkRecord): WorkFilters['status'] {
   return 'status' in record ? record.status : null;
 }
 
-/** A task's owner is its assignee, and another record's is a linked contact. Else it is the user. */
+/** The owner is a task's assignee or another record's linked contact, and otherwise the user. */
 function createOwnerPredicate(records: Records, owner: string): RecordPredicate {
   const contactIds = new Set(owner === OWNER_ME ? records.contact.keys() : [owner]);
   const linkedIds = selectLinkedIds(records, contactIds);

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AddButton } from '../components/AddButton';
@@ -28,7 +28,29 @@ export function WorkScreen({ route, navigation }: TabScreenProps<'Work'>) {
     setFiltersByType({ ...filtersByType, [type]: newFilters });
   }
 
-  function renderRecords() {
+  function renderAction(): ReactElement | null {
+    if (type === 'deal') {
+      return (
+        <IconButton
+          icon={isBoard ? 'list' : 'grid-outline'}
+          label={t(isBoard ? 'work.showList' : 'work.showBoard')}
+          onPress={() => setIsBoard(!isBoard)}
+        />
+      );
+    }
+    if (type === 'contact') {
+      return (
+        <Chip
+          icon="download-outline"
+          label={t('work.importContacts')}
+          onPress={() => navigation.navigate('ContactImport')}
+        />
+      );
+    }
+    return null;
+  }
+
+  function renderRecords(): ReactElement {
     const emptyState = <WorkEmptyState type={type} onClearFilters={() => setFilters(NO_FILTERS)} />;
     if (type === 'task') return <TaskList filters={filters} emptyState={emptyState} />;
     if (type === 'deal' && isBoard) return <DealBoard filters={filters} emptyState={emptyState} />;
@@ -38,22 +60,7 @@ export function WorkScreen({ route, navigation }: TabScreenProps<'Work'>) {
   return (
     <TabScreen title={t('common.tabs.Work')}>
       <WorkTypeTabs value={type} onChange={(newType) => navigation.setParams({ type: newType })} />
-      <FilterBar type={type} filters={filters} onChange={setFilters}>
-        {type === 'deal' && (
-          <IconButton
-            icon={isBoard ? 'list' : 'albums-outline'}
-            label={t(isBoard ? 'work.showList' : 'work.showBoard')}
-            onPress={() => setIsBoard(!isBoard)}
-          />
-        )}
-        {type === 'contact' && (
-          <Chip
-            icon="download-outline"
-            label={t('work.importContacts')}
-            onPress={() => navigation.navigate('ContactImport')}
-          />
-        )}
-      </FilterBar>
+      <FilterBar type={type} filters={filters} onChange={setFilters} action={renderAction()} />
       {renderRecords()}
       <AddButton label={t(`records.new.${type}`)} onPress={() => openForm(type)} />
     </TabScreen>

@@ -74,6 +74,7 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.sm,
+    paddingVertical: theme.spacing.sm,
     paddingRight: theme.spacing.md,
   },
   text: { flex: 1 },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -25,6 +25,8 @@ type Props<Type extends LinkableType> = {
   excludedIds?: readonly string[];
   /** An option that is not a record, such as "Me" or "No link". */
   extraOption?: { label: string; onSelect: () => void };
+  /** Shown above the options while the query is blank. */
+  suggestions?: ReactElement;
   onSelect: (reference: RecordReference<Type>) => void;
   /** Also called when an option is selected. */
   onClose: () => void;
@@ -37,6 +39,7 @@ export function RecordPicker<Type extends LinkableType>({
   selectedId,
   excludedIds,
   extraOption,
+  suggestions,
   onSelect,
   onClose,
 }: Props<Type>) {
@@ -107,6 +110,7 @@ export function RecordPicker<Type extends LinkableType>({
             onPress={() => selectRecord(record.id)}
           />
         )}
+        ListHeaderComponent={name === '' ? suggestions : null}
         ListEmptyComponent={
           name === '' ? (
             <AppText color="textSecondary" isCentered>

@@ -16,10 +16,14 @@ export function SelectField<Values extends FieldValues>({
 }: Props<Values>) {
   const { field, fieldState } = useController({ control, name });
 
+  // Another client can store a value that is not an option, such as a retired currency.
+  const valueLabel =
+    options.find(({ value }) => value === field.value)?.label ?? String(field.value);
+
   return (
     <PickerField
       label={label}
-      valueLabel={options.find((option) => option.value === field.value)?.label}
+      valueLabel={valueLabel}
       errorCode={fieldState.error?.message}
       renderPicker={(closePicker) => (
         <OptionSheet

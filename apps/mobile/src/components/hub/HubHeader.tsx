@@ -49,7 +49,7 @@ export function HubHeader({ type, record, related, onOpenDetails }: Props) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  header: { gap: theme.spacing.md, paddingVertical: theme.spacing.sm },
+  header: { gap: theme.spacing.md },
   link: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
   heading: { flex: 1 },
 }));

@@ -2,18 +2,17 @@ import { CompanyListItem } from './CompanyListItem';
 import { ContactListItem } from './ContactListItem';
 import { ProjectListItem } from './ProjectListItem';
 import type { RecordReference } from '../../api/types';
-import { useRecordNavigation, type OpenableType } from '../../hooks/useRecordNavigation';
+import type { OpenableType } from '../../hooks/useRecordNavigation';
 import { useTypedRecord } from '../../hooks/useTypedRecord';
-import { getRecordTitle } from '../../lib/records';
 import { DealListItem } from '../deals/DealListItem';
-import { ListItem } from '../ListItem';
+import { InboxListItem } from '../inbox/InboxListItem';
+import { MeetingListItem } from '../meetings/MeetingListItem';
 import { TaskListItem } from '../tasks/TaskListItem';
 
 type Props = RecordReference<OpenableType>;
 
 /** The row of a record of any type. It renders nothing for a deleted record. */
 export function RecordListItem(reference: Props) {
-  const { openRecord } = useRecordNavigation();
   const typedRecord = useTypedRecord(reference);
   if (!typedRecord) return null;
 
@@ -30,7 +29,8 @@ export function RecordListItem(reference: Props) {
     case 'contact':
       return <ContactListItem contact={record} />;
     case 'meeting':
+      return <MeetingListItem meeting={record} />;
     case 'inbox_item':
-      return <ListItem title={getRecordTitle(record)} onPress={() => openRecord(reference)} />;
+      return <InboxListItem item={record} />;
   }
 }

@@ -44,9 +44,5 @@ export function RecordOverview(typedRecord: Props) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  overview: {
-    gap: theme.spacing.md,
-    paddingTop: theme.spacing.sm,
-    paddingBottom: theme.spacing.md,
-  },
+  overview: { gap: theme.spacing.md },
 }));

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { RecordListItem } from './RecordListItem';
 import type { LinkableType } from '../../api/types';
@@ -68,8 +70,12 @@ export function RelatedList({ related, types, header, footer, onAdd }: Props) {
       sections={types.map(buildSection)}
       renderItem={renderRow}
       onRefresh={session.pullChanges}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListFooterComponent={footer}
     />
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  header: { paddingVertical: theme.spacing.sm },
+}));

@@ -1,9 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import type { Task } from '../../api/types';
 import { useRecord } from '../../hooks/useRecords';
 import { CardList } from '../CardList';
-import { RecordListItem } from '../records/RecordListItem';
+import { MeetingListItem } from '../meetings/MeetingListItem';
+import { StepQuote } from '../review/StepQuote';
 import { Section } from '../Section';
 
 type Props = { task: Task };
@@ -18,8 +21,17 @@ export function SourceMeeting({ task }: Props) {
   return (
     <Section title={t('tasks.sourceMeeting')}>
       <CardList>
-        <RecordListItem type="meeting" id={meeting.id} />
+        <MeetingListItem meeting={meeting} />
+        {step.quote !== null && (
+          <View style={styles.quote}>
+            <StepQuote step={step} />
+          </View>
+        )}
       </CardList>
     </Section>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  quote: { paddingHorizontal: theme.spacing.lg, paddingVertical: theme.spacing.sm },
+}));

@@ -20,11 +20,11 @@ type Props = {
   type: WorkType;
   filters: WorkFilters;
   onChange: (filters: WorkFilters) => void;
-  /** The controls at the end of the bar. */
-  children: ReactNode;
+  /** The control at the end of the bar. */
+  action: ReactNode;
 };
 
-export function FilterBar({ type, filters, onChange, children }: Props) {
+export function FilterBar({ type, filters, onChange, action }: Props) {
   const { t } = useTranslation();
   const ownerContact = useRecord('contact', filters.owner);
   const hasStatusAndDueDate = type !== 'company' && type !== 'contact';
@@ -38,7 +38,7 @@ export function FilterBar({ type, filters, onChange, children }: Props) {
   return (
     <View style={styles.bar}>
       <View style={styles.filters}>
-        <ChipRow>
+        <ChipRow isScrollable>
           {hasStatusAndDueDate && (
             <OptionFilter
               label={t('records.fields.status')}
@@ -70,7 +70,7 @@ export function FilterBar({ type, filters, onChange, children }: Props) {
           )}
         </ChipRow>
       </View>
-      {children}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
@@ -93,6 +93,7 @@ function listStatusOptions(
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: { flexDirection: 'row', alignItems: 'flex-start', paddingHorizontal: theme.spacing.lg },
+  bar: { flexDirection: 'row', alignItems: 'center' },
   filters: { flex: 1 },
+  action: { maxWidth: '60%', paddingRight: theme.spacing.lg },
 }));

@@ -4,7 +4,8 @@ from minuta.services.audio_uploads import delete_abandoned_uploads
 from minuta.services.processing_jobs import RUN_JOB_TASK, requeue_jobs
 
 
-@shared_task(name=RUN_JOB_TASK)
+# Without acks_late, a busy worker reserves the next message while another worker is idle.
+@shared_task(name=RUN_JOB_TASK, acks_late=True)
 def run_next_job() -> None:
     # Every worker imports this module, but only speech workers have the speech packages.
     from minuta.services import processing_stages

@@ -1,9 +1,14 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { MeetingScreen } from '../../src/screens/MeetingScreen';
 import { createReadyMeeting } from '../support/meetings';
 import { renderSignedInApp, restartApp } from '../support/renderApp';
-import { createServerRecord, registerAccount, type TestAccount } from '../support/server';
+import {
+  createServerRecord,
+  getTestServer,
+  registerAccount,
+  type TestAccount,
+} from '../support/server';
 import { enterText, pressButton, setOnline } from '../support/userActions';
 
 const SEARCH_BOX = 'Search everything';
@@ -56,6 +61,18 @@ it('opens a transcript hit at its line', async () => {
   await pressButton(/Pricing call/);
 
   expect(screen.UNSAFE_getByType(MeetingScreen).props.route.params).toEqual({ id, startMs });
+});
+
+it('finds an e-mail by quoted text, which its cached snippet omits', async () => {
+  const mailAccount = await registerAccount();
+  await mailAccount.api.PUT('/mailbox', { body: getTestServer().mailboxSettings });
+  const { session } = await renderSignedInApp({ account: mailAccount });
+  await waitFor(() => expect(session.store.getState().records.inbox_item.size).toBeGreaterThan(0));
+  await pressButton('Search');
+
+  await enterText(SEARCH_BOX, 'here price');
+
+  expect(await screen.findByTestId('results-inbox_item')).toHaveTextContent(/Here is the price/);
 });
 
 it('groups the hits by type and highlights matches across accents', async () => {

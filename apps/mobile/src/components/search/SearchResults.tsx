@@ -64,7 +64,7 @@ export function SearchResults({ search }: Props) {
   return (
     <SectionedList
       ref={listRef}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       sections={groups.map(buildSection)}
       renderItem={(hit) => <SearchHitItem hit={hit} terms={terms} onPress={() => openHit(hit)} />}
       ListHeaderComponent={<ServerSearchNotice status={serverStatus} onRetry={retrySearch} />}

@@ -7,8 +7,8 @@ import { useRecord } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
 import type { ActiveRecording } from '../../state/recording/recordingStore';
 import { AppText } from '../AppText';
+import { BannerButton } from '../BannerButton';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 
 type Props = { active: ActiveRecording };
 
@@ -20,10 +20,10 @@ export function ActiveRecordingBar({ active }: Props) {
   const stateLabel = t(`recorder.state.${active.state}`);
 
   return (
-    <Touchable
-      aria-label={joinDetails(stateLabel, t('recorder.open'))}
+    <BannerButton
+      accessibilityLabel={joinDetails(stateLabel, t('recorder.open'))}
       onPress={() => navigation.navigate('Recorder')}
-      style={styles.bar}
+      backgroundColor="recording"
     >
       <Icon name={active.state === 'running' ? 'mic' : 'pause'} size={18} color="onPrimary" />
       <AppText variant="label" color="onPrimary" numberOfLines={1} style={styles.title}>
@@ -33,18 +33,11 @@ export function ActiveRecordingBar({ active }: Props) {
         {elapsedTime}
       </AppText>
       <Icon name="chevron-forward" size={18} color="onPrimary" />
-    </Touchable>
+    </BannerButton>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.lg,
-    backgroundColor: theme.colors.recording,
-  },
+const styles = StyleSheet.create({
   title: { flex: 1 },
   time: { fontVariant: ['tabular-nums'] },
-}));
+});

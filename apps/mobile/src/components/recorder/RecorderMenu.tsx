@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RenameSheet } from './RenameSheet';
 import type { Meeting } from '../../api/types';
+import { useSession } from '../../hooks/useAccount';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAudioDiscardConfirmation } from '../../hooks/useAudioDiscardConfirmation';
 import { useRecording } from '../../hooks/useRecording';
+import { titleSchema } from '../../lib/fieldSchemas';
+import { TextSheet } from '../meetings/TextSheet';
 import { MenuButton } from '../MenuButton';
 import type { MenuAction } from '../MenuSheet';
 
@@ -13,6 +15,7 @@ type Props = { title: string; meeting: Meeting | undefined };
 
 export function RecorderMenu({ title, meeting }: Props) {
   const { t } = useTranslation();
+  const { updateRecord } = useSession();
   const { discardRecording } = useRecording();
   const confirmDiscard = useAudioDiscardConfirmation();
   const [isRenaming, setIsRenaming] = useState(false);
@@ -39,7 +42,14 @@ export function RecorderMenu({ title, meeting }: Props) {
         actions={meeting ? [renameAction, discardAction] : [discardAction]}
       />
       {meeting && isRenaming && (
-        <RenameSheet meeting={meeting} onClose={() => setIsRenaming(false)} />
+        <TextSheet
+          title={t('recorder.rename')}
+          label={t('records.fields.title')}
+          schema={titleSchema}
+          initialText={meeting.title}
+          onSave={(text) => updateRecord('meeting', meeting.id, { title: text })}
+          onClose={() => setIsRenaming(false)}
+        />
       )}
     </>
   );

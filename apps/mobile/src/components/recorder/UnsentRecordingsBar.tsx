@@ -8,9 +8,9 @@ import { useFormatters } from '../../hooks/useLocale';
 import { useRecordMap } from '../../hooks/useRecords';
 import type { Upload } from '../../sync/uploads';
 import { AppText } from '../AppText';
+import { BannerButton } from '../BannerButton';
 import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
-import { Touchable } from '../Touchable';
 
 type Props = { message: string; uploads: Upload[] };
 
@@ -23,7 +23,7 @@ export function UnsentRecordingsBar({ message, uploads }: Props) {
 
   return (
     <>
-      <Touchable onPress={() => setIsOpen(true)} style={styles.bar}>
+      <BannerButton onPress={() => setIsOpen(true)}>
         <Icon name="alert-circle-outline" size={18} color="warning" />
         <AppText variant="label" style={styles.message}>
           {message}
@@ -31,7 +31,7 @@ export function UnsentRecordingsBar({ message, uploads }: Props) {
         <AppText variant="label" color="accent">
           {t('recorder.upload.review')}
         </AppText>
-      </Touchable>
+      </BannerButton>
       {isOpen && (
         <Sheet title={t('recorder.upload.sheetTitle')} onClose={() => setIsOpen(false)}>
           <ScrollView>
@@ -54,13 +54,6 @@ export function UnsentRecordingsBar({ message, uploads }: Props) {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.lg,
-    backgroundColor: theme.colors.chip,
-  },
   message: { flex: 1 },
   cards: { gap: theme.spacing.md },
 }));

@@ -1,6 +1,6 @@
 export const recorder = {
   title: 'Recorder',
-  defaultTitle: 'Meeting {{date}}, {{time}}',
+  defaultTitle: 'Meeting at {{time}}',
   recoveredTitle: 'Recovered recording',
   state: { running: 'Recording', paused: 'Paused', interrupted: 'Interrupted' },
   start: 'Start recording',

@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const recorder: typeof en.recorder = {
   title: 'Grabadora',
-  defaultTitle: 'Reunión {{date}}, {{time}}',
+  defaultTitle: 'Reunión ({{time}})',
   recoveredTitle: 'Grabación recuperada',
   state: { running: 'Grabando', paused: 'En pausa', interrupted: 'Interrumpida' },
   start: 'Empezar a grabar',

@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const recorder: typeof en.recorder = {
   title: 'Gravador',
-  defaultTitle: 'Reunião {{date}}, {{time}}',
+  defaultTitle: 'Reunião das {{time}}',
   recoveredTitle: 'Gravação recuperada',
   state: { running: 'Gravando', paused: 'Pausada', interrupted: 'Interrompida' },
   start: 'Começar a gravar',

@@ -33,12 +33,12 @@ export async function startCapture(
     onFinish: stopAutomatically,
   });
   const meetingId = existingMeetingId ?? device.system.generateId();
-  const startsAt = new Date(device.system.getTimeMs()).toISOString();
+  const startTime = new Date(device.system.getTimeMs()).toISOString();
   const source = {
     id: device.system.generateId(),
     meetingId,
     path: recorder.path,
-    recordedAt: formatRecordedAt(startsAt, localeStore.getState().clock.timeZone),
+    recordedAt: formatRecordedAt(startTime, localeStore.getState().clock.timeZone),
   };
   const findMeeting = () => session.store.getState().records.meeting.get(meetingId);
   let isOpen = true;
@@ -51,7 +51,7 @@ export async function startCapture(
     throw error;
   }
   if (existingMeetingId) markMeetingRecording(session, meetingId);
-  else createRecordedMeeting(context, meetingId, startsAt);
+  else createRecordedMeeting(context, meetingId, startTime);
   const monitor = startRecorderMonitor(context, {
     recorder,
     meetingId,

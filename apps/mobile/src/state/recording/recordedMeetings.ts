@@ -1,3 +1,5 @@
+import { startOfMinute } from 'date-fns/startOfMinute';
+
 import type { RecordingContext } from './recordingContext';
 import { createFormatters } from '../../i18n/formatters';
 import type { Timestamp } from '../../lib/dates';
@@ -7,14 +9,12 @@ import type { Session } from '../../sync/session';
 export function createRecordedMeeting(
   { session, environment: { i18n, localeStore } }: RecordingContext,
   id: string,
-  startsAt: Timestamp,
+  startTime: Timestamp,
 ): void {
-  const locale = localeStore.getState();
-  const { formatDate, formatTime } = createFormatters(i18n.t, locale);
-  const title = i18n.t('recorder.defaultTitle', {
-    date: formatDate(locale.clock.today),
-    time: formatTime(startsAt),
-  });
+  // The screens' clock advances once a minute, so an exact start would show as a future one.
+  const startsAt = startOfMinute(startTime).toISOString();
+  const { formatTime } = createFormatters(i18n.t, localeStore.getState());
+  const title = i18n.t('recorder.defaultTitle', { time: formatTime(startsAt) });
   session.createRecord('meeting', { id, title, startsAt, status: 'recording' });
 }
 

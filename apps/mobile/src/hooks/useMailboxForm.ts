@@ -80,5 +80,8 @@ function buildDefaultValues(mailbox: Mailbox | null, accountEmail: string): Mail
 }
 
 function setServers(setValue: UseFormSetValue<MailboxInput>, servers: ServerInput): void {
-  for (const name of SERVER_FIELD_NAMES) setValue(name, servers[name]);
+  for (const name of SERVER_FIELD_NAMES) {
+    // Validation clears an earlier "required" error, and must not raise one during typing.
+    setValue(name, servers[name], { shouldValidate: servers[name] !== '' });
+  }
 }

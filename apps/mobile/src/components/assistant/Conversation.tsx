@@ -33,6 +33,7 @@ export function Conversation() {
       data={drafts}
       renderItem={renderDraft}
       ListHeaderComponent={<View style={styles.row}>{status}</View>}
+      contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end' }}
       keyboardShouldPersistTaps="handled"
     />
   );

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native-unistyles';
+
 import { DealDraftFields } from './DealDraftFields';
 import { DraftButtons } from './DraftButtons';
 import { DraftHeader } from './DraftHeader';
@@ -20,7 +22,7 @@ export function DraftCard({ draft: syncedDraft }: Props) {
   const result = getDraftResult(draft);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <DraftHeader actionType={draft.actionType} status={getDraftStatus(draft, now)} />
       {draft.actionType === 'create_task' && <TaskDraftFields draft={draft} />}
       {draft.actionType === 'create_meeting' && <MeetingDraftFields draft={draft} />}
@@ -36,3 +38,7 @@ export function DraftCard({ draft: syncedDraft }: Props) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create((theme) => ({
+  card: { gap: theme.spacing.md },
+}));

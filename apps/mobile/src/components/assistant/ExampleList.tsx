@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { ACTION_ICONS } from './actionIcons';
 import { useAccount } from '../../hooks/useAccount';
+import { useRecords } from '../../hooks/useRecords';
 import { useToast } from '../../hooks/useToast';
+import { isDealOpen } from '../../lib/deals';
 import { ACTION_TYPES } from '../../lib/drafts';
 import { CardList } from '../CardList';
 import { Icon } from '../Icon';
@@ -13,6 +15,11 @@ export function ExampleList() {
   const { t } = useTranslation();
   const { composerStore } = useAccount().assistant;
   const { showUndo } = useToast();
+  // With the user's own names, an example gives a card that can be confirmed as it is.
+  const names = {
+    contact: useRecords('contact').find((contact) => contact.email)?.fullName ?? 'Ana',
+    deal: useRecords('deal').find(isDealOpen)?.name ?? 'Acme',
+  };
 
   function replaceText(example: string): void {
     const { text, setText } = composerStore.getState();
@@ -23,7 +30,7 @@ export function ExampleList() {
   return (
     <CardList>
       {ACTION_TYPES.map((actionType) => {
-        const example = t(`assistant.examples.${actionType}`);
+        const example = t(`assistant.examples.${actionType}`, names);
         return (
           <ListItem
             key={actionType}

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { omitFieldError, type DraftFormProps } from './draftFormProps';
+import type { DraftFormProps } from './draftFormProps';
 import { useClock } from '../../hooks/useLocale';
 import { combineDateAndTime, getNextHalfHour } from '../../lib/dates';
 import { MeetingForm } from '../forms/MeetingForm';
@@ -12,7 +12,11 @@ export function MeetingDraftForm({ draft, title, onSave }: DraftFormProps<'creat
   const defaultStart = requestedDate
     ? combineDateAndTime(requestedDate, DEFAULT_TIME_OF_DAY, timeZone)
     : getNextHalfHour(now);
-  const initialErrors = useMemo(() => omitFieldError(fieldErrors, 'startsAt'), [fieldErrors]);
+  // The form always has a start, so the draft's error for that field does not apply.
+  const initialErrors = useMemo(
+    () => Object.fromEntries(Object.entries(fieldErrors).filter(([name]) => name !== 'startsAt')),
+    [fieldErrors],
+  );
 
   return (
     <MeetingForm

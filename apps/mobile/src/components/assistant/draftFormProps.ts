@@ -1,4 +1,3 @@
-import type { FieldErrors } from '../../api/errors';
 import type { ActionType, DraftOf } from '../../lib/drafts';
 import type { DraftChanges } from '../../sync/draftRequests';
 
@@ -7,8 +6,3 @@ export type DraftFormProps<Type extends ActionType> = {
   title: string;
   onSave: (changes: DraftChanges) => Promise<void>;
 };
-
-/** For a field that the form fills with a valid value, although the draft has none. */
-export function omitFieldError(fieldErrors: FieldErrors, fieldName: string): FieldErrors {
-  return Object.fromEntries(Object.entries(fieldErrors).filter(([name]) => name !== fieldName));
-}

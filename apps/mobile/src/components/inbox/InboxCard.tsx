@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -26,7 +26,7 @@ export function InboxCard({ item }: Props) {
   const { openRecord } = useRecordNavigation();
   const { setRead, archiveAction } = useInboxActions(item);
   const alertAction = useAlertAction(item);
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isMenuOpen, setIsMenuOpen] = useRecyclingState(false, [item.id]);
   const subject = formatSubject(t, item);
   const readAction: MenuAction = {
     label: t(item.read ? 'inbox.markUnread' : 'inbox.markRead'),
@@ -97,9 +97,8 @@ const styles = StyleSheet.create((theme) => ({
   },
   text: { flex: 1 },
   line: { flexDirection: 'row', justifyContent: 'space-between', gap: theme.spacing.xs },
-  // The left padding aligns the chips with the text beside the sender's tile.
   controls: {
-    paddingLeft: 2 * theme.spacing.xxl + theme.spacing.xs,
+    paddingLeft: theme.spacing.lg,
     paddingRight: theme.spacing.xs,
     paddingBottom: theme.spacing.xs,
   },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRecyclingState } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -16,7 +16,7 @@ export function LinkChips({ item }: Props) {
   const { t } = useTranslation();
   const { confirmLink } = useInboxActions(item);
   const link = useInboxLink(item);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useRecyclingState(false, [item.id]);
 
   return (
     <View style={styles.row}>

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { ProviderField } from './ProviderField';
 import { ServerFields } from './ServerFields';
@@ -18,13 +19,14 @@ export function MailboxForm({ mailbox, onConnect }: Props) {
   const { t } = useTranslation();
   const { control, provider, setProvider, submitForm, isSubmitting, errorMessages } =
     useMailboxForm(mailbox, onConnect);
+  // On a small phone the errors and the keyboard together would leave no room for the form.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const advice = provider?.advice ?? 'general';
 
   const footer = (
     <>
-      {errorMessages.map((message) => (
-        <Notice key={message} tone="error" message={message} />
-      ))}
+      {!isKeyboardVisible &&
+        errorMessages.map((message) => <Notice key={message} tone="error" message={message} />)}
       <Button label={t('mailbox.submit')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );

@@ -23,8 +23,8 @@ export const assistant = {
   examples: {
     create_task: 'Create a task to review the contract tomorrow',
     create_meeting: 'Schedule a meeting about the budget on Friday at 10am',
-    send_email: 'Send an e-mail to Ana saying the proposal is ready',
-    update_deal: 'Move the renewal deal to proposal',
+    send_email: 'Send an e-mail to {{contact}} saying the proposal is ready',
+    update_deal: 'Move the {{deal}} deal to proposal',
   },
   actions: {
     create_task: 'New task',

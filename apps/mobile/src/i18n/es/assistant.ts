@@ -25,8 +25,8 @@ export const assistant: typeof en.assistant = {
   examples: {
     create_task: 'Crea una tarea para revisar el contrato mañana',
     create_meeting: 'Programa una reunión sobre el presupuesto el viernes a las 10',
-    send_email: 'Envía un correo a Ana diciendo que la propuesta está lista',
-    update_deal: 'Mueve el negocio de renovación a propuesta',
+    send_email: 'Envía un correo a {{contact}} diciendo que la propuesta está lista',
+    update_deal: 'Mueve el negocio {{deal}} a propuesta',
   },
   actions: {
     create_task: 'Nueva tarea',

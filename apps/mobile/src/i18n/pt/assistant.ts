@@ -25,8 +25,8 @@ export const assistant: typeof en.assistant = {
   examples: {
     create_task: 'Crie uma tarefa para revisar o contrato amanhã',
     create_meeting: 'Marque uma reunião sobre o orçamento na sexta às 10h',
-    send_email: 'Envie um e-mail para a Ana dizendo que a proposta está pronta',
-    update_deal: 'Mova o negócio de renovação para proposta',
+    send_email: 'Envie um e-mail para {{contact}} dizendo que a proposta está pronta',
+    update_deal: 'Mova o negócio {{deal}} para proposta',
   },
   actions: {
     create_task: 'Nova tarefa',

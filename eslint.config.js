@@ -35,6 +35,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright evaluates each of these files as one expression.
+    files: ['apps/api/minuta/bot/scripts/*.js'],
+    rules: { 'no-unused-expressions': 'off' },
+  },
+  {
     files: ['apps/mobile/src/**'],
     rules: {
       'no-restricted-properties': [

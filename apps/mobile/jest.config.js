@@ -20,6 +20,11 @@ const sharedConfig = {
     '@shopify/react-native-skia/jestSetup.js',
     '<rootDir>/src/theme/unistyles.ts',
   ],
+  // The package's CommonJS build hides the component's worklets from the Babel plugin.
+  moduleNameMapper: {
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,

@@ -23,7 +23,7 @@ export function Badge({ label, icon, color = 'accent', isFilled, size = 'small' 
       <AppText
         variant={size === 'large' ? 'label' : 'caption'}
         color={contentColor}
-        numberOfLines={1}
+        numberOfLines={2}
       >
         {label}
       </AppText>
@@ -35,6 +35,7 @@ const styles = StyleSheet.create((theme) => ({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     flexShrink: 1,
     gap: theme.spacing.xs,
     minHeight: 28,

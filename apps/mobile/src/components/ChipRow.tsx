@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -6,14 +6,16 @@ type Props = {
   children: ReactNode;
   /** Scrolls sideways from edge to edge of the screen, instead of wrapping. */
   isScrollable?: boolean;
+  scrollRef?: Ref<ScrollView>;
 };
 
-export function ChipRow({ children, isScrollable }: Props) {
+export function ChipRow({ children, isScrollable, scrollRef }: Props) {
   if (!isScrollable) return <View style={[styles.row, styles.wrapped]}>{children}</View>;
 
   return (
     <View>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"

@@ -19,9 +19,9 @@ export function MenuSheet({ title, actions, onClose }: Props) {
     <Sheet title={title} onClose={onClose}>
       <ScrollView>
         <CardList>
-          {actions.map(({ label, icon, onPress, isDestructive }) => (
+          {actions.map(({ label, icon, onPress, isDestructive }, index) => (
             <ListItem
-              key={label}
+              key={index}
               title={label}
               titleColor={isDestructive ? 'danger' : 'text'}
               leading={<Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}

@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { RecordingBar } from './recorder/RecordingBar';
+import { SyncBanner } from './sync/SyncBanner';
 import { ToastHost } from './ToastHost';
 
 type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
@@ -11,6 +13,8 @@ export function ScreenFrame({ header, children, footer }: Props) {
   return (
     <View style={styles.screen}>
       <View style={styles.header}>{header}</View>
+      <RecordingBar />
+      <SyncBanner />
       <View style={styles.content}>
         {children}
         <ToastHost />

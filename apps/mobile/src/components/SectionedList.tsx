@@ -1,3 +1,4 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -20,8 +21,12 @@ type Row<Item> = { key: string; section: ListSection<Item> } & (
   { kind: 'header' | 'empty' } | { kind: 'item'; item: Item; index: number }
 );
 
+export type SectionedListRef<Item> = FlashListRef<Row<Item>>;
+
 type Props<Item> = Pick<
-  VirtualListProps<unknown>,
+  VirtualListProps<Row<Item>>,
+  | 'ref'
+  | 'onScrollBeginDrag'
   | 'onRefresh'
   | 'ListHeaderComponent'
   | 'ListFooterComponent'

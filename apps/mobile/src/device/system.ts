@@ -18,6 +18,8 @@ export type System = {
   /** Calls onForeground whenever the app becomes active, until signal aborts. */
   watchForeground: (onForeground: () => void, signal: AbortSignal) => void;
   openUrl: (url: string) => Promise<void>;
+  /** Opens this app's page in the phone's settings, where a denied permission is granted. */
+  openSettings: () => Promise<void>;
 };
 
 function getTimeZone(): string {
@@ -47,4 +49,5 @@ export const nativeSystem: System = {
     signal.addEventListener('abort', () => subscription.remove());
   },
   openUrl: (url) => Linking.openURL(url),
+  openSettings: () => Linking.openSettings(),
 };

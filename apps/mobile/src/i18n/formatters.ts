@@ -24,7 +24,7 @@ export type Formatters = {
   formatMoney: (value: string | number, currency: string) => string;
 };
 
-type Locale = { language: Language; region: string | null; clock: Clock };
+export type Locale = { language: Language; region: string | null; clock: Clock };
 
 // Constructing an Intl formatter takes milliseconds on a phone, too long for a list row.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();

@@ -14,6 +14,10 @@ import {
 } from './fieldSchemas';
 import type { Language } from '../api/types';
 
+export const MIN_DURATION_MIN = 5;
+export const MAX_DURATION_MIN = 480;
+export const MAX_LOCATION_LENGTH = 500;
+
 export const PROJECT_STATUSES = ['active', 'paused', 'done'] as const;
 export const TASK_PRIORITIES = ['low', 'normal', 'high'] as const;
 export const DEAL_STAGES = ['lead', 'qualified', 'proposal', 'won', 'lost'] as const;
@@ -47,9 +51,9 @@ export const companySchema = z.object({
 export const meetingSchema = z.object({
   title: titleSchema,
   startsAt: optionalValueSchema.pipe(z.string('required')),
-  durationMin: z.int().min(5, 'out_of_range').max(480, 'out_of_range'),
+  durationMin: z.int().min(MIN_DURATION_MIN, 'out_of_range').max(MAX_DURATION_MIN, 'out_of_range'),
   callUrl: allowBlank(webUrlSchema),
-  location: allowBlank(z.string().max(500, 'too_long')),
+  location: allowBlank(z.string().max(MAX_LOCATION_LENGTH, 'too_long')),
   projectId: optionalValueSchema,
   dealId: optionalValueSchema,
   notes: notesSchema,

@@ -4,6 +4,7 @@ import type { SyncContext } from './syncContext';
 import type {
   CreatableType,
   CreateFieldsByType,
+  Schemas,
   UpdatableType,
   UpdateFieldsByType,
 } from '../api/types';
@@ -24,7 +25,11 @@ export type RecordEditor = {
     fields: UpdateFieldsByType[Type],
   ) => void;
   deleteRecord: (type: Mutation['type'], id: string) => void;
-  correctSegment: (meetingId: string, segmentIndex: number, text: string) => void;
+  correctSegment: (
+    meetingId: string,
+    segmentIndex: number,
+    fields: Schemas['SegmentUpdate'],
+  ) => void;
   /** Queues a rejected mutation again, at its original position and with new fields. */
   correctMutation: (mutation: Mutation, fields: MutationFields) => void;
   discardMutation: (mutation: Mutation) => void;
@@ -76,13 +81,13 @@ export function createRecordEditor(
     deleteRecord(type, id) {
       enqueueEdit({ action: 'delete', type, id, fields: {} });
     },
-    correctSegment(id, segmentIndex, text) {
+    correctSegment(id, segmentIndex, fields) {
       enqueueEdit({
         action: 'correct_segment',
         type: 'meeting',
         id,
         segmentIndex,
-        fields: { text },
+        fields,
       });
     },
     correctMutation(mutation, fields) {

@@ -6,6 +6,7 @@ export const fonts = {
 };
 
 export const textVariants = {
+  timer: { fontFamily: fonts.semiBold, fontSize: 60, lineHeight: 72 },
   display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34 },
   title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },

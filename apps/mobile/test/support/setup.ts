@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import { configure } from '@testing-library/react-native';
 import fc from 'fast-check';
 
@@ -6,6 +8,8 @@ declare const nodeNetworkGlobals: object;
 Object.assign(globalThis, nodeNetworkGlobals);
 configure({ asyncUtilTimeout: 30_000 });
 fc.configureGlobal({ seed: 1 });
+// Every feature listens to its session's AbortSignal, and Node warns from 11 listeners on.
+setMaxListeners(50);
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { useSyncState } from '../../hooks/useAccount';
 import { isRejected } from '../../sync/rejections';
 import { AppText } from '../AppText';
+import { BannerButton } from '../BannerButton';
 import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 
 export function RejectedEditsBar() {
   const { t } = useTranslation();
@@ -15,23 +15,16 @@ export function RejectedEditsBar() {
   if (count === 0) return null;
 
   return (
-    <Touchable onPress={() => navigation.navigate('RejectedEdits')} style={styles.bar}>
+    <BannerButton onPress={() => navigation.navigate('RejectedEdits')}>
       <Icon name="alert-circle-outline" size={18} color="danger" />
       <AppText variant="label" style={styles.message}>
         {t('sync.rejected', { count })}
       </AppText>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
-    </Touchable>
+    </BannerButton>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: theme.spacing.sm,
-    paddingHorizontal: theme.spacing.lg,
-    backgroundColor: theme.colors.chip,
-  },
+const styles = StyleSheet.create({
   message: { flex: 1 },
-}));
+});

@@ -75,11 +75,11 @@ export async function startCapture(
 
   async function stop(): Promise<void> {
     if (!isOpen) return;
+    const durationMin = getMeetingDurationMin(measureDurationMs());
+    await closeRecorder();
     if (!existingMeetingId && findMeeting()) {
-      const durationMin = getMeetingDurationMin(measureDurationMs());
       session.updateRecord('meeting', meetingId, { durationMin });
     }
-    await closeRecorder();
     uploadQueue.enqueueUpload(source);
     store.setState({ active: null });
   }

@@ -25,6 +25,7 @@ export function createTestSystem(): TestSystem {
     watchForeground: (onForeground, signal) =>
       events.addEventListener('foreground', () => onForeground(), { signal }),
     openUrl: async (url) => void openedUrls.push(url),
+    openSettings: jest.fn(),
     setTime(time) {
       clockOffsetMs = new Date(time).getTime() - Date.now();
     },

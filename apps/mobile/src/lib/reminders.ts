@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Agenda, AgendaMeeting, AgendaRecording } from './agenda';
 import { sortItems } from './collections';
-import { MS_PER_MINUTE } from './dates';
+import { MS_PER_MINUTE, type Timestamp } from './dates';
 import { buildTaskUrl, RECORDER_URL } from './deepLinks';
 import { RECORDING_WARNING_MS } from './recordingLimits';
 import type { Task } from '../api/types';
@@ -27,7 +27,7 @@ export function buildReminders(
     .filter((meeting) => meeting.startsAt > now)
     .slice(0, MAX_REMINDER_COUNT)
     .flatMap((meeting) => buildMeetingReminders(meeting, leadTimeMin, t, locale));
-  const reminders = [...meetingReminders, ...buildTaskReminders(openTasks, t)].filter(
+  const reminders = [...meetingReminders, ...buildTaskReminders(openTasks, now, t)].filter(
     (reminder) => reminder.deliverAtMs > nowMs,
   );
   return sortItems(reminders, (reminder) => reminder.deliverAtMs).slice(0, MAX_REMINDER_COUNT);
@@ -71,11 +71,17 @@ function buildMeetingReminders(
   ];
 }
 
-function buildTaskReminders(tasks: Task[], t: TFunction): LocalNotification[] {
+function buildTaskReminders(tasks: Task[], now: Timestamp, t: TFunction): LocalNotification[] {
+  // With a dueDate, dueAt is the end of that day and not a time that the user chose.
+  const timedTasks = tasks.filter(({ dueAt, dueDate }) => !dueDate && dueAt && dueAt > now);
   const body = t('reminders.task');
-  return tasks.flatMap(({ id, title, dueAt, dueDate }) => {
-    // With a dueDate, dueAt is the end of that day and not a time that the user chose.
-    if (!dueAt || dueDate) return [];
-    return { id: `task/${id}`, title, body, url: buildTaskUrl(id), deliverAtMs: Date.parse(dueAt) };
-  });
+  return sortItems(timedTasks, (task) => task.dueAt!)
+    .slice(0, MAX_REMINDER_COUNT)
+    .map(({ id, title, dueAt }) => ({
+      id: `task/${id}`,
+      title,
+      body,
+      url: buildTaskUrl(id),
+      deliverAtMs: Date.parse(dueAt!),
+    }));
 }

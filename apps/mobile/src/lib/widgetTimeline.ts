@@ -1,15 +1,16 @@
 import type { TFunction } from 'i18next';
 
-import type { Agenda, AgendaMeeting, AgendaRecording } from './agenda';
-import { createClock, type Clock, type Timestamp } from './dates';
+import type { Agenda, AgendaRecording } from './agenda';
+import { createClock, getCalendarDate, type Clock, type Timestamp } from './dates';
 import { MEETINGS_URL, RECORDER_URL, TODAY_URL } from './deepLinks';
 import { MAX_RECORDING_MS } from './recordingLimits';
 import { isTaskDue } from './tasks';
+import type { Task } from '../api/types';
 import { createFormatters, type Locale } from '../i18n/formatters';
 
 /** The rest of today and seven full days. */
 const DAY_COUNT = 8;
-// WidgetKit renders every entry in advance, within the extension's memory limit.
+// WidgetKit renders every entry in advance with little memory, so no day is added past this count.
 const MAX_ENTRY_COUNT = 120;
 
 /** What a widget shows from startsAtMs on. targets/widget/WidgetEntry.swift decodes it. */
@@ -37,27 +38,41 @@ export function buildWidgetTimeline(agenda: Agenda, t: TFunction, locale: Locale
   const endTimes = new Set(meetings.map((meeting) => meeting.endsAt));
   if (recordingEnd) endTimes.add(recordingEnd);
 
+  const days = listDayClocks(locale.clock);
+  const dueCounts = countDueTasks(openTasks, days);
+
   function buildHeadline(time: Timestamp, clock: Clock): Headline {
     if (recordingEnd && time < recordingEnd) {
       const label = t(`recorder.state.${recording.state}`);
       return { label, title: recording.title, detail: '', url: RECORDER_URL };
     }
-    const nextMeeting = meetings.find((meeting) => meeting.endsAt > time);
-    return describeMeeting(nextMeeting, t, { ...locale, clock });
+    const label = t('widgets.nextMeeting');
+    const meeting = meetings.find(({ endsAt }) => endsAt > time);
+    if (!meeting) return { label, title: t('widgets.noMeetings'), detail: '', url: MEETINGS_URL };
+
+    const { title, startsAt, url } = meeting;
+    const { formatDay, formatTime } = createFormatters(t, { ...locale, clock });
+    // getCalendarDate converts time zones, which is too slow to run for each entry.
+    const day = days.find(
+      (other) => other.startOfToday <= startsAt && startsAt < other.startOfTomorrow,
+    );
+    const date = day?.today ?? getCalendarDate(startsAt, clock.timeZone);
+    return { label, title, detail: `${formatDay(date)} ${formatTime(startsAt)}`, url };
   }
 
   const entries: WidgetEntry[] = [];
-  let { clock } = locale;
-  for (let dayIndex = 0; dayIndex < DAY_COUNT && entries.length < MAX_ENTRY_COUNT; dayIndex += 1) {
-    const count = openTasks.filter((task) => isTaskDue(task, clock)).length;
-    const tasksText = count > 0 ? t('widgets.tasksDue', { count }) : t('widgets.noTasksDue');
+  let timelineEnd = locale.clock.now;
+  for (const [dayIndex, clock] of days.entries()) {
+    if (entries.length >= MAX_ENTRY_COUNT) break;
+    const count = dueCounts[dayIndex];
+    const tasksText = count ? t('widgets.tasksDue', { count }) : t('widgets.noTasksDue');
     for (const time of [clock.now, ...selectRemainingTimes(endTimes, clock)]) {
       const headline = buildHeadline(time, clock);
       entries.push({ startsAtMs: Date.parse(time), ...headline, tasksText, tasksUrl: TODAY_URL });
     }
-    clock = createClock(new Date(clock.startOfTomorrow), clock.timeZone);
+    timelineEnd = clock.startOfTomorrow;
   }
-  return [...entries, { ...buildPlaceholderEntry(t), startsAtMs: Date.parse(clock.now) }];
+  return [...entries, { ...buildPlaceholderEntry(t), startsAtMs: Date.parse(timelineEnd) }];
 }
 
 export function buildPlaceholderEntry(t: TFunction): WidgetEntry {
@@ -76,6 +91,25 @@ export function findCurrentEntry(timeline: WidgetEntry[], nowMs: number): Widget
   return timeline.findLast((entry) => entry.startsAtMs <= nowMs);
 }
 
+/** Returns clock, followed by a clock at the start of each later day of the timeline. */
+function listDayClocks(clock: Clock): Clock[] {
+  const days = [clock];
+  while (days.length < DAY_COUNT) {
+    days.push(createClock(new Date(days.at(-1)!.startOfTomorrow), clock.timeZone));
+  }
+  return days;
+}
+
+/** Returns the count for each of days. Only tasks that become due within them are read again. */
+function countDueTasks(tasks: Task[], days: Clock[]): number[] {
+  const tasksDueAtEnd = tasks.filter((task) => isTaskDue(task, days.at(-1)!));
+  let laterTasks = tasksDueAtEnd;
+  return days.map((clock) => {
+    laterTasks = laterTasks.filter((task) => !isTaskDue(task, clock));
+    return tasksDueAtEnd.length - laterTasks.length;
+  });
+}
+
 /** Returns the times between clock.now and the end of its day, in order. */
 function selectRemainingTimes(times: Set<Timestamp>, clock: Clock): Timestamp[] {
   return Array.from(times)
@@ -86,15 +120,4 @@ function selectRemainingTimes(times: Set<Timestamp>, clock: Clock): Timestamp[] 
 // A killed app cannot replace the timeline, so the recording's entries need an end of their own.
 function getLatestRecordingEnd({ timerStartMs }: AgendaRecording, now: Timestamp): Timestamp {
   return new Date((timerStartMs ?? Date.parse(now)) + MAX_RECORDING_MS).toISOString();
-}
-
-function describeMeeting(
-  meeting: AgendaMeeting | undefined,
-  t: TFunction,
-  locale: Locale,
-): Headline {
-  const label = t('widgets.nextMeeting');
-  if (!meeting) return { label, title: t('widgets.noMeetings'), detail: '', url: MEETINGS_URL };
-  const detail = createFormatters(t, locale).formatDateTime(meeting.startsAt);
-  return { label, title: meeting.title, detail, url: meeting.url };
 }

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Composer } from '../components/assistant/Composer';
@@ -26,7 +27,9 @@ export function AssistantScreen({ navigation, route }: TabScreenProps<'Assistant
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       <TabScreen title={t('common.tabs.Assistant')}>
-        <Conversation />
+        <View style={{ flex: 1 }}>
+          <Conversation />
+        </View>
         <Composer />
       </TabScreen>
     </KeyboardAvoidingView>

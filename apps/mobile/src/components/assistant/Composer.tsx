@@ -88,7 +88,13 @@ export function Composer() {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  composer: { paddingVertical: theme.spacing.sm },
+  // When the keyboard leaves too little room, the top is clipped rather than the input.
+  composer: {
+    flexShrink: 1,
+    justifyContent: 'flex-end',
+    overflow: 'hidden',
+    paddingVertical: theme.spacing.sm,
+  },
   column: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.lg },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: theme.spacing.sm },
   inputFrame: { flex: 1 },

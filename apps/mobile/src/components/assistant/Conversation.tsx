@@ -25,7 +25,7 @@ export function Conversation() {
   const status = <RequestStatus lastDraft={lastDraft} />;
   if (!lastDraft) return <ScrollContent>{status}</ScrollContent>;
   // An inverted list keeps its end in view when a card grows or the keyboard opens. FlashList
-  // cannot be inverted.
+  // 2.0 cannot be inverted.
   return (
     <FlatList
       ref={listRef}

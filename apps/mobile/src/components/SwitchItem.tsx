@@ -28,7 +28,7 @@ export function SwitchItem({ title, subtitle, icon, isOn, onChange }: Props) {
           value={isOn}
           onValueChange={onChange}
           hitSlop={spacing.md}
-          trackColor={{ false: colors.textSecondary, true: colors.primary }}
+          trackColor={{ false: colors.border, true: colors.primary }}
           thumbColor={colors.onPrimary}
         />
       }

@@ -1,4 +1,3 @@
-import { sortItems } from './collections';
 import { MS_PER_DAY, type Timestamp } from './dates';
 import { getMeetingEnd } from './meetings';
 import type { Meeting } from '../api/types';

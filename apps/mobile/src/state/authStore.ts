@@ -97,6 +97,7 @@ export function createAuthStore(environment: AppEnvironment): AuthStore {
       // The socket may have ended the session early, and another account may be signed in by now.
       if (get().account === account) closeAccount(null);
       await account.recording.deleteAll();
+      await account.assistant.voiceStore.getState().discardClip();
       account.session.storage.clearAll();
       set({ isAccountDeleted: get().account === null });
     },

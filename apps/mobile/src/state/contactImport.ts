@@ -15,7 +15,8 @@ export function sendContactFile(
   const api = createApiClient(apiUrl, authentication.fetch, IMPORT_TIMEOUT_MS);
   return readResponse(
     api.POST('/contacts/import', {
-      body: { file: file.formPart, dryRun },
+      // The generated types describe a binary field as a string.
+      body: { file: file.formPart as unknown as string, dryRun },
       bodySerializer: serializeFormData,
     }),
   );

@@ -158,9 +158,10 @@ describe('account deletion', () => {
 
   it('finishes when the closed socket ends the session before the reply', async () => {
     const { device, session } = await renderSettings();
+    const sessionEnd = new Promise((resolve) => session.signal.addEventListener('abort', resolve));
     device.network.interceptOnce('DELETE /account', async (_request, sendRequest) => {
       const response = await sendRequest();
-      await waitFor(() => expect(session.signal.aborted).toBe(true));
+      await sessionEnd;
       return response;
     });
 

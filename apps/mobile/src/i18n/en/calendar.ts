@@ -6,7 +6,6 @@ export const calendar = {
   denied: "Minuta can't read your calendars. Allow access in your phone's settings.",
   failed: "We couldn't read your calendars.",
   untitled: 'Untitled event',
-  link: 'Link to a record',
+  link: 'Link to a project or deal',
   linked: 'Saved as a meeting and linked.',
-  conversionHint: 'It becomes a meeting when you record it, send the bot or link it.',
 };

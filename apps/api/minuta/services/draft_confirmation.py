@@ -51,8 +51,8 @@ def confirm_draft(owner_id: UUID, draft_id: UUID, seen_version: int | None) -> A
 
 def _require_seen_version(draft: AssistantDraft, seen_version: int | None) -> None:
     """A failure changes the version, so a replay of the request that failed is refused."""
-    # The first copy may have arrived, so a second one needs proof that the user saw the failure.
-    is_version_required = draft.failure_code is MailErrorCode.DELIVERY_UNKNOWN
+    # Without a version, a replay cannot be distinguished from a new confirmation.
+    is_version_required = draft.state is DraftState.FAILED
     if seen_version != draft.version and (seen_version is not None or is_version_required):
         message = f"version={seen_version} does not match the draft's version={draft.version}"
         raise ConflictError("draft_changed", message)

@@ -172,8 +172,9 @@ def test_replay_of_a_failed_confirm_returns_409(client):
 
 
 @pytest.mark.usefixtures("mailbox")
-def test_email_with_unknown_delivery_is_not_resent_without_a_version(client):
-    draft = create_email_draft(client, to=[DISCONNECTING_RECIPIENT])
+@pytest.mark.parametrize("recipient", [DISCONNECTING_RECIPIENT, REFUSED_RECIPIENT])
+def test_failed_email_is_not_resent_without_a_version(client, recipient):
+    draft = create_email_draft(client, to=[recipient])
     confirm_draft(client, draft)
 
     response = client.post(f"/assistant/drafts/{draft['id']}/confirm")

@@ -27,8 +27,14 @@ START_TOLERANCE_MS = 500
 
 
 def is_replaceable(step: NextStep) -> bool:
-    """Return whether processing again deletes step. Converted and manual steps are kept."""
+    """Return whether processing again can delete step. Converted and manual steps are kept."""
     return step.segment_index is not None and step.state is not NextStepState.CONVERTED
+
+
+def mark_steps_unedited(meeting: Meeting) -> None:
+    """Clear the replaceable steps' edit times, so that only a further edit keeps a step."""
+    for step in filter(is_replaceable, list_next_steps(meeting.id)):
+        step.field_edit_times = {}
 
 
 def replace_generated_steps(
@@ -62,10 +68,10 @@ def replace_generated_steps(
 def _prune_steps(
     transaction: WriteTransaction, meeting: Meeting, segments: Sequence[SpokenSegment]
 ) -> list[NextStep]:
-    """Delete the replaceable steps, and return the others with their indexes into segments."""
+    """Delete the unedited replaceable steps, and return the others with indexes into segments."""
     kept_steps = []
     for step in list_next_steps(meeting.id):
-        if is_replaceable(step):
+        if is_replaceable(step) and not step.field_edit_times:
             delete_record(transaction, step)
             continue
         kept_steps.append(step)

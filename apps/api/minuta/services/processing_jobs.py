@@ -22,6 +22,7 @@ from minuta.extensions import db
 from minuta.models.meeting import FailureReason, Meeting, MeetingStatus
 from minuta.models.processing import ProcessingJob, ProcessingStage, ProcessingState
 from minuta.services.audio_files import delete_paths_after_commit, list_parts_directories
+from minuta.services.generated_steps import mark_steps_unedited
 from minuta.services.job_queue import enqueue_job
 from minuta.services.meeting_status import change_status
 from minuta.services.transactions import WriteTransaction, begin_write
@@ -50,6 +51,8 @@ class StaleAttemptError(Exception):
 
 
 def start_processing(transaction: WriteTransaction, meeting: Meeting) -> None:
+    """Queue the first job. The result replaces the step edits made so far, but no later ones."""
+    mark_steps_unedited(meeting)
     change_status(transaction, meeting, MeetingStatus.PROCESSING)
     add_job(transaction, meeting, ProcessingStage.SPLIT)
 

@@ -13,6 +13,10 @@ def process_again(app, client, meeting, **fields):
     run_pending_jobs(app)
 
 
+def edit_first_step(client, meeting, **fields):
+    return client.patch(f"/next-steps/{list_steps(client, meeting)[0]['id']}", json=fields).json
+
+
 @pytest.mark.parametrize("language", ["en", "pt"])
 def test_processing_again_does_not_double_a_converted_step(app, client, language):
     meeting = create_processed_meeting(client)
@@ -47,6 +51,28 @@ def test_processing_again_keeps_a_manual_step_once(app, client, title, expected_
 
     steps = list_steps(client, meeting)
     assert (len(steps), steps[-1]) == (expected_count, manual_step)
+
+
+@pytest.mark.parametrize("fields", [{"title": "Send the quote"}, {"state": "dismissed"}])
+def test_step_edited_during_a_retry_is_kept_once(app, client, fields):
+    meeting = create_processed_meeting(client)
+    client.post(f"/meetings/{meeting['id']}/retry", json={})
+    edited_step = edit_first_step(client, meeting, **fields)
+
+    run_pending_jobs(app)
+
+    [step] = [step for step in list_steps(client, meeting) if step["quote"] == edited_step["quote"]]
+    assert step == {**step, **fields, "id": edited_step["id"]}
+
+
+def test_step_edited_before_a_retry_is_replaced_with_discard_corrections(app, client):
+    meeting = create_processed_meeting(client)
+    expected_titles = [step["title"] for step in list_steps(client, meeting)]
+    edit_first_step(client, meeting, title="Send the quote")
+
+    process_again(app, client, meeting, discardCorrections=True)
+
+    assert [step["title"] for step in list_steps(client, meeting)] == expected_titles
 
 
 def test_spoken_name_suggests_the_matching_contact(app, client):

@@ -93,3 +93,5 @@ class EditableRecord(SyncedRecord):
     created_at: Mapped[datetime]
     # ISO 8601 times by field name. A field without an entry is unchanged since created_at.
     field_edit_times: Mapped[dict[str, str]] = mapped_column(JSONB, default=dict)
+    # For the latest edits that were dated in the future: [client time, clamped time] in ISO 8601.
+    clamped_edit_times: Mapped[list[list[str]]] = mapped_column(JSONB, default=list)

@@ -18,6 +18,9 @@ Fields = Mapping[str, Any]
 
 EditableT = TypeVar("EditableT", bound=EditableRecord)
 
+# A client repeats only its oldest unanswered edit, so the latest few are enough.
+MAX_CLAMPED_EDIT_TIMES = 20
+
 
 def get_edit_time(transaction: WriteTransaction, fields: Fields) -> datetime:
     """Return the client's edit time, clamped so that a fast clock cannot outrank later edits."""
@@ -42,7 +45,7 @@ def create_record(
 ) -> EditableT:
     edited_at = get_edit_time(transaction, fields)
     values = _resolve_values(transaction, model, fields)
-    record = model(**values, created_at=edited_at, field_edit_times={})
+    record = model(**values, created_at=edited_at, field_edit_times={}, clamped_edit_times=[])
     transaction.record_change(record, ActivityVerb.CREATED, edited_at)
     return record
 
@@ -54,7 +57,7 @@ def update_record(
     verb: ActivityVerb = ActivityVerb.UPDATED,
 ) -> EditableT:
     """Write each of fields unless a later edit already set it. The incoming edit wins a tie."""
-    edited_at = get_edit_time(transaction, fields)
+    edited_at = _assign_edit_time(transaction, record, fields)
     values = _resolve_values(transaction, type(record), fields)
     is_changed = False
     for name, value in values.items():
@@ -69,6 +72,25 @@ def update_record(
         # Clients date their next edit from updated_at, so it must cover every field's edit time.
         transaction.record_change(record, edited_at=edited_at)
     return record
+
+
+def _assign_edit_time(
+    transaction: WriteTransaction, record: EditableRecord, fields: Fields
+) -> datetime:
+    """Like get_edit_time, but a replay gets the same time as the first request.
+
+    If it were clamped again, it would overwrite the edits that were made since that request.
+    """
+    client_time: datetime = fields.get("updated_at", transaction.now)
+    for stored_client_time, clamped_time in record.clamped_edit_times:
+        if stored_client_time == client_time.isoformat():
+            return datetime.fromisoformat(clamped_time)
+
+    edited_at = get_edit_time(transaction, fields)
+    if edited_at < client_time:
+        entries = [*record.clamped_edit_times, [client_time.isoformat(), edited_at.isoformat()]]
+        record.clamped_edit_times = entries[-MAX_CLAMPED_EDIT_TIMES:]
+    return edited_at
 
 
 def _resolve_values(

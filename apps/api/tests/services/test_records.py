@@ -46,6 +46,15 @@ def test_future_edit_time_does_not_block_later_edits(client):
     assert client.patch(f"/tasks/{task['id']}", json={"title": "Now"}).json["title"] == "Now"
 
 
+def test_replay_of_a_future_edit_does_not_overwrite_a_later_edit(client):
+    path = f"/tasks/{client.create_task()['id']}"
+    future_edit = {"title": "Earlier", "updatedAt": "2999-01-01T00:00:00Z"}
+    client.patch(path, json=future_edit)
+    client.patch(path, json={"title": "Later"})
+
+    assert client.patch(path, json=future_edit).json["title"] == "Later"
+
+
 @given(
     edits=st.lists(
         st.tuples(st.integers(1, 99), st.sampled_from(["title", "notes"]), st.sampled_from("abc")),

@@ -14,7 +14,6 @@ import psutil
 from dev.environment import API_DIRECTORY
 
 ResultT = TypeVar("ResultT")
-POLL_INTERVAL_SECONDS = 0.05
 
 
 @contextmanager
@@ -39,14 +38,19 @@ def run_module(
 
 
 def kill_process_tree(process: subprocess.Popen[bytes]) -> None:
+    """Send SIGKILL to process and its descendants, and wait until they release their ports."""
     if process.poll() is not None:
         return
-    descendants = psutil.Process(process.pid).children(recursive=True)
+    root = psutil.Process(process.pid)
+    # A suspended process starts no child after its descendants were listed.
+    root.suspend()
+    descendants = root.children(recursive=True)
     process.kill()
     for descendant in descendants:
         with suppress(psutil.NoSuchProcess):
             descendant.kill()
     process.wait()
+    wait_until(lambda: all(map(_has_exited, descendants)))
 
 
 def find_free_port() -> int:
@@ -54,11 +58,23 @@ def find_free_port() -> int:
         return int(server.getsockname()[1])
 
 
-def wait_until(get_result: Callable[[], ResultT | None], timeout_seconds: float = 120) -> ResultT:
+def wait_until(
+    get_result: Callable[[], ResultT | None],
+    timeout_seconds: float = 120,
+    poll_interval_seconds: float = 0.05,
+) -> ResultT:
     """Call get_result until it returns a truthy value, and return that value."""
     deadline = time.monotonic() + timeout_seconds
     while not (result := get_result()):
         if time.monotonic() > deadline:
             raise TimeoutError(f"the condition was not met in timeout_seconds={timeout_seconds}")
-        time.sleep(POLL_INTERVAL_SECONDS)
+        time.sleep(poll_interval_seconds)
     return result
+
+
+def _has_exited(process: psutil.Process) -> bool:
+    try:
+        # In a container without an init process, an orphan remains a zombie.
+        return process.status() == psutil.STATUS_ZOMBIE
+    except psutil.NoSuchProcess:
+        return True

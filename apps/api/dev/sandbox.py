@@ -53,7 +53,7 @@ class Sandbox:
         url = f"http://127.0.0.1:{port}"
         address = {"API_HOST": "127.0.0.1", "API_PORT": str(port), "PUBLIC_URL": url}
         with self._run_module(["dev.api"], address | variables) as process:
-            wait_until(lambda: process.poll() is not None or _is_healthy(url))
+            wait_until(lambda: process.poll() is not None or is_api_healthy(url))
             if process.returncode is not None:
                 raise RuntimeError(f"the API exited at startup:\n{self.log_file.read_text()}")
             yield ApiProcess(url, process)
@@ -111,6 +111,13 @@ def create_sandbox(**overrides: str) -> Iterator[Sandbox]:
         _delete_redis_keys(settings.redis_url, name)
 
 
+def is_api_healthy(api_url: str) -> bool:
+    try:
+        return requests.get(f"{api_url}/health", timeout=5).ok
+    except requests.RequestException:
+        return False
+
+
 def _create_migrated_app(variables: Mapping[str, str]) -> Flask:
     with patch.dict(os.environ, variables):
         app = create_dev_app()
@@ -123,10 +130,3 @@ def _delete_redis_keys(redis_url: str, key_prefix: str) -> None:
     with create_redis_client(redis_url) as redis:
         for key in redis.scan_iter(f"{key_prefix}:*", count=1000):
             redis.delete(key)
-
-
-def _is_healthy(api_url: str) -> bool:
-    try:
-        return requests.get(f"{api_url}/health", timeout=5).ok
-    except requests.RequestException:
-        return False

@@ -4,9 +4,10 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Celery, Task
-from flask import Flask, g
+from flask import Flask
 
 from minuta.config import Settings
+from minuta.redis_client import REDIS_TIMEOUTS
 
 TASK_MODULES = [
     "minuta.jobs.bots",
@@ -34,14 +35,20 @@ def create_celery(app: Flask, settings: Settings) -> Celery:
     class AppContextTask(Task):  # type: ignore[type-arg]
         def __call__(self, *args: Any, **kwargs: Any) -> Any:
             with app.app_context():
-                g.request_id = self.request.get("request_id") or self.request.id
                 return self.run(*args, **kwargs)
 
     celery: Celery = Celery(app.name, task_cls=AppContextTask, include=TASK_MODULES)
     key_options = {"global_keyprefix": f"{settings.redis_key_prefix}:celery:"}
     celery.conf.update(
         broker_url=settings.redis_url,
-        broker_transport_options={**key_options, "socket_connect_timeout": 2, "max_retries": 0},
+        broker_transport_options={
+            **key_options,
+            **REDIS_TIMEOUTS,
+            "max_retries": 0,
+            # With it, a worker that holds an unacknowledged message exits when Redis restarts.
+            # Periodic tasks recover the work of lost messages.
+            "ack_emulation": False,
+        },
         broker_connection_max_retries=None,
         result_backend=settings.redis_url,
         result_backend_transport_options=key_options,

@@ -1,6 +1,7 @@
 """Socket.IO connections. Each authenticated socket joins the room of its user."""
 
 from collections.abc import Mapping
+from functools import partial
 from typing import Any
 from urllib.parse import urlsplit
 from uuid import UUID
@@ -10,11 +11,13 @@ from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from flask_socketio import ConnectionRefusedError, join_room
 from jwt import PyJWTError
+from sqlalchemy.exc import OperationalError
 
 from minuta.config import Settings
 from minuta.extensions import socketio
 from minuta.services import logins
 from minuta.services.events import get_user_room
+from minuta.socket_manager import SocketManager
 
 
 def register_sockets(app: Flask, settings: Settings) -> None:
@@ -26,8 +29,11 @@ def register_sockets(app: Flask, settings: Settings) -> None:
     socketio.init_app(
         app,
         async_mode="gevent",
-        message_queue=settings.redis_url,
-        channel=f"{settings.redis_key_prefix}:events",
+        client_manager=SocketManager(
+            app.extensions["redis"],
+            channel=f"{settings.redis_key_prefix}:events",
+            on_resume=partial(_resume_sockets, app),
+        ),
         cors_allowed_origins=is_origin_allowed,
     )
 
@@ -35,6 +41,19 @@ def register_sockets(app: Flask, settings: Settings) -> None:
 @socketio.on("connect")
 def connect_socket(auth: Any = None) -> None:
     login_id = _decode_login_id(_get_access_token(auth))
+    try:
+        _join_user_room(login_id)
+    except OperationalError as error:
+        # After any other exception, the client gets no reply and never tries again.
+        raise ConnectionRefusedError("service_unavailable") from error
+
+
+@socketio.on("disconnect")
+def disconnect_socket(_reason: str) -> None:
+    logins.remove_socket(_get_socket_id())
+
+
+def _join_user_room(login_id: UUID) -> None:
     user = logins.find_login_user(login_id)
     if user is None:
         raise ConnectionRefusedError("invalid_token")
@@ -42,9 +61,14 @@ def connect_socket(auth: Any = None) -> None:
     join_room(get_user_room(user.id))
 
 
-@socketio.on("disconnect")
-def disconnect_socket(_reason: str) -> None:
-    logins.remove_socket(_get_socket_id())
+def _resume_sockets(app: Flask) -> None:
+    """Replace the sign-outs and events that this process's sockets missed in a Redis outage."""
+    participants = socketio.server.manager.get_participants("/", room=None)
+    with app.app_context():
+        revoked_ids = logins.find_revoked_sockets({socket_id for socket_id, _ in participants})
+    for socket_id in revoked_ids:
+        socketio.server.disconnect(socket_id, ignore_queue=True)
+    socketio.server.emit("events.resumed", ignore_queue=True)
 
 
 def _get_access_token(auth: Any) -> str:

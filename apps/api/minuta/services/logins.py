@@ -14,6 +14,7 @@ from minuta.errors import UnauthorizedError
 from minuta.extensions import db, socketio
 from minuta.models.login import Login, SocketConnection
 from minuta.models.user import User
+from minuta.redis_client import suppress_redis_outage
 from minuta.services.transactions import WriteTransaction
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
@@ -66,6 +67,12 @@ def remove_socket(socket_id: str) -> None:
     db.session.commit()
 
 
+def find_revoked_sockets(socket_ids: set[str]) -> set[str]:
+    """Return those of socket_ids whose login has ended."""
+    query = select(SocketConnection.socket_id).where(SocketConnection.socket_id.in_(socket_ids))
+    return socket_ids.difference(db.session.scalars(query))
+
+
 def end_login(login_id: UUID) -> None:
     _end_logins(Login.id == login_id)
 
@@ -101,7 +108,8 @@ def _delete_logins(condition: ColumnElement[bool]) -> Sequence[str]:
 
 def _disconnect_sockets(socket_ids: Sequence[str]) -> None:
     for socket_id in socket_ids:
-        socketio.server.disconnect(socket_id)
+        with suppress_redis_outage("disconnect"):
+            socketio.server.disconnect(socket_id)
 
 
 def _issue_credentials(user: User, login: Login) -> Credentials:

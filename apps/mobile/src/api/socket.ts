@@ -41,6 +41,7 @@ export function connectSocket({ apiUrl, getAccessToken, onChange, signal }: Opti
   socket.on('disconnect', () => (socket.active ? onChange() : handleRefusal()));
   socket.on('record.changed', onChange);
   socket.on('meeting.status', onChange);
+  socket.on('events.resumed', onChange);
 
   signal.addEventListener('abort', () => {
     clearTimeout(reconnectTimer);

@@ -2,9 +2,12 @@
 
 import logging
 import time
+import traceback
+from typing import Any
 from uuid import uuid4
 
-from flask import Flask, Response, g, has_app_context, request
+from celery import current_task
+from flask import Flask, Response, g, has_request_context, request
 
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s request_id=%(request_id)s %(message)s"
 
@@ -12,14 +15,20 @@ logger = logging.getLogger("minuta.requests")
 
 
 def get_request_id() -> str:
-    return str(g.get("request_id", "-")) if has_app_context() else "-"
+    """Return the id of the current request. A job has that of the request that queued it."""
+    if has_request_context():
+        return str(g.get("request_id", "-"))
+    if current_task:
+        return str(current_task.request.get("request_id") or current_task.request.id)
+    return "-"
 
 
 def configure_logging() -> None:
     """Write every log record of this process to standard error with the current request id."""
-    handler = logging.StreamHandler()
-    handler.addFilter(_add_request_id)
-    logging.basicConfig(level=logging.INFO, format=LOG_FORMAT, handlers=[handler])
+    # Unlike a formatter, a factory also covers the handlers of gunicorn, Celery and Socket.IO.
+    logging.setLogRecordFactory(_create_log_record)
+    logging.getLogger("celery.app.trace").addFilter(_redact_job_failure)
+    logging.basicConfig(level=logging.INFO, format=LOG_FORMAT)
 
 
 def register_request_logging(app: Flask) -> None:
@@ -27,8 +36,37 @@ def register_request_logging(app: Flask) -> None:
     app.after_request(_log_response)
 
 
-def _add_request_id(record: logging.LogRecord) -> bool:
+def format_redacted_traceback(error: BaseException) -> str:
+    """Return the types and stack frames of error and its causes, outermost first.
+
+    Messages are left out because they quote values: PostgreSQL's quotes the whole failing row.
+    """
+    errors = [error]
+    while (cause := errors[-1].__cause__ or errors[-1].__context__) and cause not in errors:
+        errors.append(cause)
+    return "\nCaused by ".join(map(_format_error, errors))
+
+
+def _format_error(error: BaseException) -> str:
+    heading = f"{type(error).__module__}.{type(error).__qualname__}"
+    if isinstance(error, OSError) and isinstance(error.errno, int):
+        heading += f" errno={error.errno}"
+    return "".join([heading, "\n", *traceback.format_tb(error.__traceback__)]).rstrip()
+
+
+def _create_log_record(*args: Any, **kwargs: Any) -> logging.LogRecord:
+    record = logging.LogRecord(*args, **kwargs)
     record.request_id = get_request_id()
+    if record.exc_info and (error := record.exc_info[1]):
+        # A formatter prints exc_text in place of its own traceback.
+        record.exc_text = format_redacted_traceback(error)
+    return record
+
+
+def _redact_job_failure(record: logging.LogRecord) -> bool:
+    """Replace the repr of the exception in Celery's failure message with its type."""
+    if isinstance(record.args, dict) and "exc" in record.args:
+        record.args = {**record.args, "exc": str(record.args["exc"]).partition("(")[0]}
     return True
 
 

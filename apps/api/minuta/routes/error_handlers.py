@@ -8,6 +8,7 @@ from flask import Flask, Response, jsonify, request
 from sqlalchemy.exc import OperationalError
 from werkzeug.exceptions import (
     HTTPException,
+    InternalServerError,
     RequestEntityTooLarge,
     TooManyRequests,
     UnprocessableEntity,
@@ -27,6 +28,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(RequestEntityTooLarge, _handle_large_body)
     app.register_error_handler(TooManyRequests, _handle_rate_limit)
     app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(Exception, _handle_unexpected_error)
     jwt.expired_token_loader(_handle_expired_token)
     jwt.unauthorized_loader(_handle_invalid_token)
     jwt.invalid_token_loader(_handle_invalid_token)
@@ -75,6 +77,12 @@ def _handle_database_outage(error: OperationalError) -> Response:
     return _build_response(
         ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "service_unavailable", "PostgreSQL is unavailable")
     )
+
+
+def _handle_unexpected_error(error: Exception) -> Response:
+    # Flask's own log line has the path, which can hold a reset token.
+    logger.error("%s %s raised an exception", request.method, request.url_rule, exc_info=error)
+    return _handle_http_error(InternalServerError())
 
 
 def _handle_expired_token(*_token: object) -> Response:

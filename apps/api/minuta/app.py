@@ -1,8 +1,9 @@
 """The application factory."""
 
+import gc
 from typing import Any
 
-from flask import Flask
+from flask import Flask, Response
 from flask_cors import CORS
 from flask_smorest import Api
 from sqlalchemy import URL, make_url
@@ -16,12 +17,15 @@ from minuta.logs import register_request_logging
 from minuta.redis_client import REDIS_TIMEOUTS, create_redis_client
 from minuta.routes import BLUEPRINTS
 from minuta.routes.error_handlers import register_error_handlers
+from minuta.routes.json_body import register_json_loader
 from minuta.routes.sockets import register_sockets
 from minuta.schemas.drafts import document_draft_payloads
 from minuta.schemas.errors import ErrorResponseSchema
 from minuta.schemas.sync import RECORD_SCHEMAS, get_component_name
 
 MAX_JSON_BYTES = 1024 * 1024
+# At the default of 700, garbage collection takes a third of the time of a full feed page.
+GC_ALLOCATION_THRESHOLD = 50_000
 
 
 class MinutaApi(Api):  # type: ignore[misc]
@@ -29,12 +33,14 @@ class MinutaApi(Api):  # type: ignore[misc]
 
 
 def create_app(settings: Settings, adapters: Adapters) -> Flask:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     app = Flask("minuta")
     app.config.from_mapping(_build_flask_config(settings))
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
     )
     register_request_logging(app)
+    app.after_request(_forbid_caching)
 
     db.init_app(app)
     migrate.init_app(app, db, render_as_batch=False)
@@ -46,6 +52,7 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
     app.extensions["celery"] = create_celery(app, settings)
 
     app.extensions["api"] = _create_api(app)
+    register_json_loader()
     register_error_handlers(app)
     register_sockets(app, settings)
     return app
@@ -54,6 +61,12 @@ def create_app(settings: Settings, adapters: Adapters) -> Flask:
 def build_database_url(database_url: str) -> URL:
     """Return database_url with the psycopg driver, whichever PostgreSQL scheme it has."""
     return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def _forbid_caching(response: Response) -> Response:
+    # Otherwise iOS's URLCache writes tokens and records to disk unencrypted.
+    response.cache_control.no_store = True
+    return response
 
 
 def _create_api(app: Flask) -> MinutaApi:

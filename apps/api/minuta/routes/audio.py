@@ -38,6 +38,5 @@ def get_audio(query: Fields, id: UUID) -> Response:
     """Return the meeting's audio. Supports Range."""
     file = get_audio_file(get_current_user_id(), id, is_for_playback=query["playback"])
     response = send_file(file, detect_media_type(file).content_type)
-    response.cache_control.private = True
     response.headers["X-Content-Type-Options"] = "nosniff"
     return response

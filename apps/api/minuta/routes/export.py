@@ -20,5 +20,4 @@ def export_account() -> Response:
     file_name = f"minuta-{get_current_time().date()}.zip"
     response = send_file(file, "application/zip", as_attachment=True, download_name=file_name)
     response.content_length = byte_count
-    response.cache_control.no_store = True
     return response

@@ -19,7 +19,6 @@ PAGE_HEADERS = {
     "X-Frame-Options": "DENY",
     # The URL of the reset page is a secret.
     "Referrer-Policy": "no-referrer",
-    "Cache-Control": "no-store",
 }
 
 HTML_RESPONSE = {"description": "An HTML page", "content": {"text/html": {}}}

@@ -5,11 +5,17 @@ from minuta.schemas.base import ApiSchema, ResponseSchema
 from minuta.schemas.fields import Timestamp, require_range
 from minuta.schemas.files import FileContent
 
+limit_recording_size = validate.Range(
+    1,
+    MAX_RECORDING_BYTES,
+    error=f"out_of_range: must be from 1 byte to {MAX_RECORDING_BYTES // 2**30} GiB",
+)
+
 
 class AudioChunkSchema(ApiSchema):
     upload_id = fields.UUID(required=True)
     offset = fields.Integer(required=True, validate=require_range(0, MAX_RECORDING_BYTES))
-    total_bytes = fields.Integer(required=True, validate=require_range(1, MAX_RECORDING_BYTES))
+    total_bytes = fields.Integer(required=True, validate=limit_recording_size)
     chunk_sha256 = fields.String(
         required=True,
         validate=validate.Regexp("^[0-9a-fA-F]{64}$", error="invalid: needs 64 hexadecimal digits"),

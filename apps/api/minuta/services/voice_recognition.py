@@ -13,8 +13,9 @@ from minuta.speech.decoding import decode_audio
 from minuta.speech.errors import SpeechError
 from minuta.speech.types import SAMPLE_RATE
 
-# A minute, with a second of tolerance for the app's timer.
-MAX_CLIP_SECONDS = 61
+MAX_CLIP_SECONDS = 60
+# The app's timer can stop the recorder late.
+CLIP_TOLERANCE_SECONDS = 1
 # A shorter clip is an accidental tap, for which Whisper would invent a word.
 MIN_CLIP_SECONDS = 0.5
 
@@ -33,7 +34,8 @@ def reply_to_clip(owner_id: UUID, clip_id: str) -> None:
 
 
 def _transcribe_clip(owner_id: UUID, clip: bytes) -> str:
-    samples = np.concatenate(list(decode_audio(BytesIO(clip), MAX_CLIP_SECONDS)))
+    blocks = decode_audio(BytesIO(clip), MAX_CLIP_SECONDS, CLIP_TOLERANCE_SECONDS)
+    samples = np.concatenate(list(blocks))
     if len(samples) < MIN_CLIP_SECONDS * SAMPLE_RATE:
         return ""
     vocabulary = list_recent_names(owner_id)

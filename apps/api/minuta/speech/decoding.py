@@ -15,16 +15,19 @@ from minuta.speech.types import SAMPLE_RATE, Samples
 CONTAINER_FORMATS = "aac,aiff,amr,asf,avi,caf,flac,matroska,mov,mp3,mpeg,mpegts,ogg,wav"
 
 
-def decode_audio(source: BinaryIO, max_seconds: int) -> Iterator[Samples]:
+def decode_audio(
+    source: BinaryIO, max_seconds: int, tolerance_seconds: int = 0
+) -> Iterator[Samples]:
     """Yield the first audio stream of source in short blocks.
 
-    Raises SpeechError when nothing can be decoded, and as soon as max_seconds is exceeded.
+    Raises SpeechError when nothing can be decoded, and as soon as max_seconds is exceeded by more
+    than tolerance_seconds.
     """
     sample_count = 0
     with _open_container(source) as container:
         for block in _resample_frames(_decode_frames(container)):
             sample_count += len(block)
-            if sample_count > max_seconds * SAMPLE_RATE:
+            if sample_count > (max_seconds + tolerance_seconds) * SAMPLE_RATE:
                 raise SpeechError("audio_too_long", f"exceeds the limit of {max_seconds} s")
             yield block
     if sample_count == 0:

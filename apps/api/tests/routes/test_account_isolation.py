@@ -1,26 +1,26 @@
 """No route reads, changes or references another user's data.
 
 The cases are enumerated from openapi.json. A new route with an id, or a new reference field,
-fails here until the tables below describe it.
+fails here until the tables here and in tests/support/operations.py describe it.
 """
 
-import json
-from dataclasses import dataclass
-from hashlib import sha256
 from io import BytesIO
 from uuid import uuid4
 from zipfile import ZipFile
 
 import pytest
 
-from dev.environment import API_DIRECTORY
-from tests.support.api_client import PASSWORD, create_signed_in_client, get_field_errors
-from tests.support.assistant import create_drafts
+from tests.support.api_client import create_signed_in_client, get_field_errors
 from tests.support.mail import connect_mailbox
-from tests.support.reviews import create_ready_meeting, get_review
+from tests.support.operations import (
+    COLLECTION_BY_FIELD,
+    OPERATIONS,
+    PRIVATE_WORD,
+    create_records,
+    send_request,
+)
+from tests.support.reviews import get_review
 
-OPENAPI = json.loads((API_DIRECTORY / "openapi.json").read_text())
-PRIVATE_WORD = "Zanzibar"
 PUBLIC_RULES = {
     "/auth/login",
     "/auth/password-reset",
@@ -31,112 +31,17 @@ PUBLIC_RULES = {
     "/oauth/token",
     "/static/<path:filename>",
 }
-# The collection that each UUID field of a request refers to, or None for a client's own key.
-COLLECTION_BY_FIELD = {
-    "assigneeContactId": "/contacts",
-    "companyId": "/companies",
-    "contactId": "/contacts",
-    "dealId": "/deals",
-    "fromId": "/tasks",
-    "linkedId": "/deals",
-    "meetingId": "/meetings",
-    "mergedIntoId": "/speakers",
-    "projectId": "/projects",
-    "replyToItemId": "/inbox",
-    "sourceStepId": "/next-steps",
-    "toId": "/deals",
-    **dict.fromkeys(["id", "requestId", "transcriptId", "uploadId"]),
-}
-
-
-@dataclass
-class Operation:
-    method: str
-    path: str
-    definition: dict
-
-    def __str__(self):
-        return f"{self.method} {self.path}"
-
-    @property
-    def collection(self):
-        return self.path.partition("/{id}")[0]
-
-    @property
-    def content(self):
-        return self.definition.get("requestBody", {}).get("content", {})
-
-    @property
-    def body_schema(self):
-        for media_type in self.content.values():
-            return OPENAPI["components"]["schemas"][media_type["schema"]["$ref"].split("/")[-1]]
-        return {}
-
-
-OPERATIONS = [
-    Operation(method, path, definition)
-    for path, path_item in OPENAPI["paths"].items()
-    for method, definition in path_item.items()
-    if method != "parameters" and definition.get("security") != []
+PRIVATE_OPERATIONS = [
+    operation for operation in OPERATIONS if operation.definition.get("security") != []
 ]
-RECORD_OPERATIONS = [operation for operation in OPERATIONS if "{id}" in operation.path]
-ACCOUNT_OPERATIONS = [operation for operation in OPERATIONS if "{id}" not in operation.path]
+RECORD_OPERATIONS = [operation for operation in PRIVATE_OPERATIONS if "{id}" in operation.path]
+ACCOUNT_OPERATIONS = [operation for operation in PRIVATE_OPERATIONS if "{id}" not in operation.path]
 REFERENCE_FIELDS = [
     (operation, field_name)
-    for operation in OPERATIONS
+    for operation in PRIVATE_OPERATIONS
     for field_name, schema in operation.body_schema.get("properties", {}).items()
     if schema.get("format") == "uuid" and COLLECTION_BY_FIELD[field_name]
 ]
-
-
-def create_records(app, client, name):
-    """Create one record of each type, and return their ids by collection path."""
-    task, deal = client.create_task(title=name), client.create_deal(name=name)
-    meeting = create_ready_meeting(app, client, [(1, f"We visited {name}.")], title=name)
-    records = {
-        "/tasks": task,
-        "/deals": deal,
-        "/meetings": meeting,
-        "/projects": client.create_project(name=name),
-        "/companies": client.create_company(name=name),
-        "/contacts": client.create_contact(fullName=name, email="rui@alder.example"),
-        "/links": client.create_link("task", task, "deal", deal),
-        "/next-steps": client.create_next_step(meeting, title=name),
-        "/speakers": client.list_synced_records("speaker")[0],
-        "/inbox": client.create_record("/inbox", sender=name, subject=name),
-        "/assistant/drafts": create_drafts(client, f"create a task to visit {name}")[0],
-    }
-    return {path: record["id"] for path, record in records.items()}
-
-
-def send_request(client, operation, record_ids, **fields):
-    """Send a valid request for operation about the records of record_ids."""
-    valid_values = {
-        **dict.fromkeys(["name", "fullName", "title", "sender"], "Changed"),
-        **dict.fromkeys(["password", "currentPassword", "newPassword"], PASSWORD),
-        "text": f"mark the {PRIVATE_WORD.lower()} deal as won",
-        "startsAt": "2027-01-11T10:00:00Z",
-        "meetingId": record_ids["/meetings"],
-        "fromType": "task",
-        "fromId": record_ids["/tasks"],
-        "toType": "deal",
-        "toId": record_ids["/deals"],
-        "file": (BytesIO(b"Name,Email\nRui,rui@alder.example\n"), "contacts.csv"),
-        "uploadId": str(uuid4()),
-        "offset": 0,
-        "payload": {},
-        "totalBytes": 1,
-        "chunk": (BytesIO(b"x"), "chunk"),
-        "chunkSha256": sha256(b"x").hexdigest(),
-    }
-    required_names = valid_values.keys() & operation.body_schema.get("required", [])
-    body = {name: valid_values[name] for name in required_names} | fields
-    return client.open(
-        operation.path.format(id=record_ids.get(operation.collection), index=0),
-        method=operation.method,
-        query_string={"q": PRIVATE_WORD.lower()},
-        **{"json" if "application/json" in operation.content else "data": body},
-    )
 
 
 def read_body(response):

@@ -18,6 +18,12 @@ from minuta.services.single_use_tokens import revoke_user_tokens
 from minuta.services.transactions import WriteTransaction, begin_write
 
 
+class EmailTakenError(ApiError):
+    def __init__(self) -> None:
+        message = "email: an account with this address exists"
+        super().__init__(HTTPStatus.CONFLICT, "email_taken", message, {"email": ["email_taken"]})
+
+
 def register_user(fields: Fields) -> User:
     profile = {name: value for name, value in fields.items() if name != "password"}
     user = User(**profile, password_hash=generate_password_hash(fields["password"]))
@@ -26,12 +32,7 @@ def register_user(fields: Fields) -> User:
         db.session.commit()
     except IntegrityError as error:
         db.session.rollback()
-        raise ApiError(
-            HTTPStatus.CONFLICT,
-            "email_taken",
-            "email: an account with this address exists",
-            {"email": ["email_taken"]},
-        ) from error
+        raise EmailTakenError from error
     return user
 
 

@@ -51,7 +51,7 @@ def append_audio_chunk(owner: User, meeting_id: UUID, chunk: AudioChunk) -> Uplo
     """Store chunk if it is the next one of its upload, and start processing after the last."""
     with suppress(RecordDeletedError):
         get_record_for_write(owner.id, Meeting, meeting_id)
-    _validate_chunk(chunk)
+    validate_chunk(chunk)
     if chunk.offset == 0:
         _register_upload(owner, meeting_id, chunk)
 
@@ -76,7 +76,7 @@ def delete_abandoned_uploads() -> None:
     db.session.commit()
 
 
-def _validate_chunk(chunk: AudioChunk) -> None:
+def validate_chunk(chunk: AudioChunk) -> None:
     if len(chunk.content) > MAX_CHUNK_BYTES:
         message = f"chunk exceeds the limit of {MAX_CHUNK_BYTES // 2**20} MiB"
         raise ApiError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "payload_too_large", message)

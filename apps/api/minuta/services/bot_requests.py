@@ -27,7 +27,7 @@ def request_bot(transaction: WriteTransaction, meeting: Meeting) -> None:
     """Schedule a bot unless meeting has one. A link that no bot can join fails the meeting."""
     if meeting.status in BOT_STATUSES:
         return
-    _validate_meeting(transaction, meeting)
+    validate_bot_request(transaction, meeting)
     if not change_status(transaction, meeting, MeetingStatus.BOT_REQUESTED):
         raise ConflictError(
             "bot_not_allowed",
@@ -72,7 +72,7 @@ def fail_meeting(transaction: WriteTransaction, meeting: Meeting, failure: BotFa
         change_status(transaction, meeting, MeetingStatus.FAILED, FailureReason(failure))
 
 
-def _validate_meeting(transaction: WriteTransaction, meeting: Meeting) -> None:
+def validate_bot_request(transaction: WriteTransaction, meeting: Meeting) -> None:
     if not meeting.call_url:
         raise FieldError("callUrl", "required", "a bot needs a call link")
     if parse_https_link(meeting.call_url) is None:

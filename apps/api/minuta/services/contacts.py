@@ -9,14 +9,14 @@ from minuta.services.transactions import WriteTransaction
 
 
 def create_contact(transaction: WriteTransaction, fields: Fields) -> Contact:
-    return create_record(transaction, Contact, _normalize_phone(fields, transaction.owner.region))
+    return create_record(transaction, Contact, normalize_phone(fields, transaction.owner.region))
 
 
 def update_contact(transaction: WriteTransaction, contact: Contact, fields: Fields) -> Contact:
-    return update_record(transaction, contact, _normalize_phone(fields, transaction.owner.region))
+    return update_record(transaction, contact, normalize_phone(fields, transaction.owner.region))
 
 
-def _normalize_phone(fields: Fields, region: str | None) -> Fields:
+def normalize_phone(fields: Fields, region: str | None) -> Fields:
     if fields.get("phone") is None:
         return fields
     try:

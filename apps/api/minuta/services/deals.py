@@ -18,11 +18,11 @@ FALLBACK_CURRENCY = "USD"
 def create_deal(transaction: WriteTransaction, fields: Fields) -> Deal:
     owner = transaction.owner
     fields = {"currency": get_default_currency(owner.region), **fields}
-    return create_record(transaction, Deal, _normalize_value(fields, owner.locale))
+    return create_record(transaction, Deal, normalize_deal_value(fields, owner.locale))
 
 
 def update_deal(transaction: WriteTransaction, deal: Deal, fields: Fields) -> Deal:
-    return update_record(transaction, deal, _normalize_value(fields, transaction.owner.locale))
+    return update_record(transaction, deal, normalize_deal_value(fields, transaction.owner.locale))
 
 
 def get_default_currency(region: str | None) -> str:
@@ -43,7 +43,7 @@ def parse_deal_value(text: str, language: Language) -> Decimal:
     return value
 
 
-def _normalize_value(fields: Fields, language: Language) -> Fields:
+def normalize_deal_value(fields: Fields, language: Language) -> Fields:
     if "value" not in fields:
         return fields
     return {**fields, "value": parse_deal_value(fields["value"], language)}

@@ -50,13 +50,17 @@ INFERRED_FIELDS = {"projectId", "dealId", "companyIds"}
 
 def find_field_errors(owner: User, draft: AssistantDraft) -> FieldErrors:
     """Return the error codes by payload field. A draft can be confirmed when there are none."""
-    messages = TARGET_SCHEMAS[draft.action_type].validate(draft.payload)
-    errors = dict(build_validation_error(messages).fields or {})
+    errors = find_schema_errors(draft)
     errors |= _find_reference_errors(owner.id, draft.payload)
     errors |= {name: ["ambiguous"] for name in draft.candidates.keys() - INFERRED_FIELDS}
     if draft.action_type is ActionType.UPDATE_DEAL:
         errors |= _find_deal_errors(owner, draft)
     return errors
+
+
+def find_schema_errors(draft: AssistantDraft) -> FieldErrors:
+    messages = TARGET_SCHEMAS[draft.action_type].validate(draft.payload)
+    return dict(build_validation_error(messages).fields or {})
 
 
 def load_target_fields(draft: AssistantDraft) -> Fields:

@@ -5,7 +5,6 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from marshmallow import ValidationError
 from sqlalchemy import and_, or_, select
 
 from minuta.clock import get_current_time
@@ -13,9 +12,7 @@ from minuta.errors import ConflictError, NotFoundError
 from minuta.extensions import db
 from minuta.mail.errors import MailErrorCode
 from minuta.models.assistant_draft import DRAFT_LIFETIME, AssistantDraft, DraftState
-from minuta.schemas.draft_payloads import PAYLOAD_UPDATE_SCHEMAS
-from minuta.schemas.errors import build_validation_error
-from minuta.services.draft_payloads import save_payload
+from minuta.services.draft_payloads import load_payload_changes, save_payload
 from minuta.services.lookup import get_record
 from minuta.services.records import Fields
 from minuta.services.transactions import WriteTransaction, begin_write
@@ -27,13 +24,10 @@ SENDING_TIMEOUT = timedelta(minutes=10)
 def update_draft(
     transaction: WriteTransaction, draft: AssistantDraft, fields: Fields
 ) -> AssistantDraft:
-    """Merge fields["payload"] into the payload. A value of the wrong type is a 422."""
+    """Merge fields["payload"] into the payload."""
     require_open_draft(transaction, draft)
     changes = fields["payload"]
-    try:
-        payload_fields = PAYLOAD_UPDATE_SCHEMAS[draft.action_type].load(changes)
-    except ValidationError as error:
-        raise build_validation_error(error.messages_dict) from error
+    payload_fields = load_payload_changes(draft, changes)
     draft.candidates = {
         field_name: unresolved
         for field_name, candidates in draft.candidates.items()

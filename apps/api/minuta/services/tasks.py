@@ -31,19 +31,23 @@ def update_task(transaction: WriteTransaction, task: Task, fields: Fields) -> Ta
     return update_record(transaction, task, add_derived_fields(transaction, fields), verb)
 
 
-def _convert_next_step(transaction: WriteTransaction, step: NextStep, fields: Fields) -> Task:
+def inherit_step_fields(step: NextStep, meeting: Meeting, fields: Fields) -> Fields:
+    """Complete a new task's fields from step. Raise a ConflictError if step already has a task."""
     if step.state is NextStepState.CONVERTED:
         raise ConflictError("step_already_converted", f"next_step id={step.id} already has a task")
-
-    meeting = get_record(transaction.owner.id, Meeting, step.meeting_id)
-    inherited_fields: Fields = {
+    return {
         "project_id": meeting.project_id,
         "deal_id": meeting.deal_id,
         "contact_id": step.assignee_contact_id,
         "assignee_contact_id": step.assignee_contact_id,
         "due_date": None if "due_at" in fields else step.suggested_due,
+        **fields,
     }
-    task_fields = add_derived_fields(transaction, {**inherited_fields, **fields})
+
+
+def _convert_next_step(transaction: WriteTransaction, step: NextStep, fields: Fields) -> Task:
+    meeting = get_record(transaction.owner.id, Meeting, step.meeting_id)
+    task_fields = add_derived_fields(transaction, inherit_step_fields(step, meeting, fields))
     task = create_record(transaction, Task, task_fields)
     copy_links(transaction, meeting, task)
     step.state = NextStepState.CONVERTED

@@ -4,7 +4,9 @@ from collections.abc import Sequence
 from pathlib import Path
 from threading import Lock
 
+import torch
 import whisper
+from whisper.timing import dtw
 
 from minuta.languages import Language
 from minuta.speech.types import Samples, Span, Word, convert_to_float
@@ -16,6 +18,8 @@ class WhisperRecognizer:
         self._model = whisper.load_model(model_name, download_root=str(download_root))
         # Decoding installs hooks on the model, so two threads cannot share it.
         self._lock = Lock()
+        # Numba compiles the word alignment on its first call, which would delay the first clip.
+        dtw(torch.zeros(2, 2))
 
     def detect_language(self, speech: Samples) -> Language:
         window = whisper.pad_or_trim(convert_to_float(speech))

@@ -22,6 +22,8 @@ DEFAULT_VARIABLES = {
     "AUDIO_DIRECTORY": str(DATA_DIRECTORY / "audio"),
     "ALLOWED_ORIGINS": "http://localhost:8082,http://127.0.0.1:8082",
     "OAUTH_REDIRECT_URIS": "minuta://oauth,http://localhost:8082/oauth",
+    # A phone reaches the hosted login at a LAN address, where Authlib would require HTTPS.
+    "AUTHLIB_INSECURE_TRANSPORT": "1",
     "ALLOWED_PRIVATE_MAIL_HOSTS": "localhost",
     "SMTP_URL": "smtp://127.0.0.1:8025",
     "MAIL_FROM": "Minuta <no-reply@minuta.example>",

@@ -1,11 +1,13 @@
 """Settings, read from environment variables. docs/configuration.md describes each one."""
 
 from dataclasses import dataclass, field
+from functools import partial
 from pathlib import Path
 from typing import cast
 
-from environs import Env, validate
+from environs import Env, ValidationError, validate
 from flask import current_app
+from limits import parse_many
 
 MIN_SECRET_LENGTH = 32
 
@@ -48,6 +50,8 @@ def load_settings() -> Settings:
     """Read the environment, raising one EnvValidationError that names every invalid variable."""
     env = Env(eager=False)
     secret_length = validate.Length(min=MIN_SECRET_LENGTH)
+    smtp_url_format = validate.URL(schemes={"smtp", "smtps"}, require_tld=False)
+    read_rate_limit = partial(env.str, validate=_validate_rate_limit)
     settings = Settings(
         database_url=env.str("DATABASE_URL"),
         redis_url=env.str("REDIS_URL"),
@@ -57,14 +61,14 @@ def load_settings() -> Settings:
         public_url=env.str("PUBLIC_URL", validate=validate.URL(require_tld=False)),
         allowed_origins=env.list("ALLOWED_ORIGINS", []),
         trusted_proxy_count=env.int("TRUSTED_PROXY_COUNT", 0),
-        login_rate_limit=env.str("LOGIN_RATE_LIMIT", "10 per 15 minutes"),
-        login_address_rate_limit=env.str("LOGIN_ADDRESS_RATE_LIMIT", "100 per 15 minutes"),
-        register_rate_limit=env.str("REGISTER_RATE_LIMIT", "30 per hour"),
-        password_reset_rate_limit=env.str("PASSWORD_RESET_RATE_LIMIT", "5 per hour"),
-        assistant_rate_limit=env.str("ASSISTANT_RATE_LIMIT", "120 per minute"),
-        mailbox_rate_limit=env.str("MAILBOX_RATE_LIMIT", "20 per minute"),
+        login_rate_limit=read_rate_limit("LOGIN_RATE_LIMIT", "10 per 15 minutes"),
+        login_address_rate_limit=read_rate_limit("LOGIN_ADDRESS_RATE_LIMIT", "100 per 15 minutes"),
+        register_rate_limit=read_rate_limit("REGISTER_RATE_LIMIT", "30 per hour"),
+        password_reset_rate_limit=read_rate_limit("PASSWORD_RESET_RATE_LIMIT", "5 per hour"),
+        assistant_rate_limit=read_rate_limit("ASSISTANT_RATE_LIMIT", "120 per minute"),
+        mailbox_rate_limit=read_rate_limit("MAILBOX_RATE_LIMIT", "20 per minute"),
         oauth_redirect_uris=env.list("OAUTH_REDIRECT_URIS", ["minuta://oauth"]),
-        smtp_url=env.str("SMTP_URL"),
+        smtp_url=env.str("SMTP_URL", validate=smtp_url_format),
         mail_from=env.str("MAIL_FROM"),
         mailbox_encryption_key=env.str("MAILBOX_ENCRYPTION_KEY", validate=secret_length),
         allowed_private_mail_hosts=env.list("ALLOWED_PRIVATE_MAIL_HOSTS", []),
@@ -81,3 +85,11 @@ def load_settings() -> Settings:
 
 def get_settings() -> Settings:
     return cast(Settings, current_app.config["SETTINGS"])
+
+
+def _validate_rate_limit(text: str) -> None:
+    # Flask-Limiter only logs a limit that it cannot parse, and then applies none.
+    try:
+        parse_many(text)
+    except ValueError as error:
+        raise ValidationError('Not a rate limit such as "10 per 15 minutes".') from error

@@ -1,6 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
+import requests
 import time_machine
 
 from minuta.clock import get_current_time
@@ -28,6 +29,14 @@ def test_sign_in_redirects_to_the_app_with_the_state(anonymous_client, client):
 
     assert response.location.startswith("minuta://oauth?code=")
     assert parse_query(response.location)["state"] == "client-state"
+
+
+def test_dev_server_shows_the_page_over_plain_http_beyond_loopback(api_url):
+    response = requests.get(
+        api_url + build_authorization_path(), headers={"Host": "laptop.example"}
+    )
+
+    assert response.status_code == 200
 
 
 def test_exchange_returns_an_access_token_for_the_user(anonymous_client, client, code):

@@ -95,6 +95,8 @@ const config: ExpoConfig = {
         enableBackgroundPlayback: false,
       },
     ],
+    // Without the scene life cycle, an app built with Xcode 27 or later crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     // The app only reads, but expo-calendar reports a denial on Android without WRITE_CALENDAR.
     ['expo-calendar', { calendarPermission: permissions.calendar, remindersPermission: false }],
     'expo-font',

@@ -48,6 +48,12 @@ describe('iOS', () => {
     expect(readXcodeProject()).toContain('MinutaShortcuts.swift in Sources');
   });
 
+  it('bundles the translations of the Siri phrases as one build file', () => {
+    const buildFiles = readXcodeProject().match(/AppShortcuts\.strings in Resources \*\/ = /g);
+
+    expect(buildFiles).toHaveLength(1);
+  });
+
   it.each(['Minuta/Minuta.entitlements', '.targets/MinutaWidgets/generated.entitlements'])(
     'has the app group as the only entitlement in %s',
     (filePath) => {
@@ -59,6 +65,14 @@ describe('iOS', () => {
 
   it('has audio as the only background mode', () => {
     expect(readInfoPlist().UIBackgroundModes).toEqual(['audio']);
+  });
+
+  it('adopts the scene life cycle', () => {
+    const { UISceneConfigurations } = readInfoPlist().UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: 'EXExpoAppSceneDelegate' },
+    ]);
   });
 
   it('supports live activities', () => {
@@ -84,7 +98,13 @@ describe('iOS', () => {
   describe.each(LANGUAGES)('in %s', (language) => {
     const readStrings = (name: string) => readFile(`Minuta/Supporting/${language}.lproj/${name}`);
 
-    it.each(['AppShortcuts', 'InfoPlist', 'Localizable'])('bundles %s.strings', (name) => {
+    it('has a variant of AppShortcuts.strings', () => {
+      expect(readXcodeProject()).toContain(
+        `name = ${language}; path = Minuta/Supporting/${language}.lproj/AppShortcuts.strings`,
+      );
+    });
+
+    it.each(['InfoPlist', 'Localizable'])('bundles %s.strings', (name) => {
       expect(readXcodeProject()).toContain(`path = ${language}.lproj/${name}.strings`);
     });
 

@@ -11,13 +11,8 @@ from sklearn.linear_model import LogisticRegression
 from evaluation.suite import Record
 from evaluation.utterances import IGNORED_INTENTS
 from minuta.languages import Language
-from minuta.nlp.assistant.classifier import (
-    INTERCEPT_FEATURE,
-    WEIGHTS_PATH,
-    Intent,
-    Weights,
-    extract_features,
-)
+from minuta.nlp.assistant.classifier import WEIGHTS_PATH, Intent, Weights, extract_features
+from minuta.nlp.weight_files import INTERCEPT_FEATURE
 
 INTENTS = {"calendar_set": Intent.SCHEDULE, "email_sendemail": Intent.EMAIL}
 MIN_FEATURE_COUNT = 3

@@ -8,9 +8,9 @@ from pathlib import Path
 
 from minuta.languages import Language
 from minuta.nlp.assistant.names import split_words
+from minuta.nlp.weight_files import INTERCEPT_FEATURE, read_weight_rows
 
 WEIGHTS_PATH = Path(__file__).with_name("intent_weights.tsv")
-INTERCEPT_FEATURE = "intercept"
 PREFIX_LENGTH = 5
 MIN_PROBABILITY = 0.55
 
@@ -48,8 +48,6 @@ def predict_intent(text: str, language: Language) -> Intent:
 @cache
 def load_weights() -> dict[Language, Weights]:
     weights: dict[Language, Weights] = {language: {} for language in Language}
-    for line in WEIGHTS_PATH.read_text(encoding="utf-8").splitlines():
-        if not line.startswith("#"):
-            language, feature, *values = line.split("\t")
-            weights[Language(language)][feature] = list(map(float, values))
+    for language, feature, *values in read_weight_rows(WEIGHTS_PATH):
+        weights[Language(language)][feature] = list(map(float, values))
     return weights

@@ -42,6 +42,7 @@ export async function startCapture(
   };
   const findMeeting = () => session.store.getState().records.meeting.get(meetingId);
   let isOpen = true;
+  let pendingStop: Promise<void> | undefined;
 
   try {
     uploadQueue.registerUpload(source);
@@ -73,8 +74,13 @@ export async function startCapture(
     await recorder.stop().catch(() => undefined);
   }
 
+  /** A repeated call waits for the first one, so the upload is queued when either resolves. */
   async function stop(): Promise<void> {
-    if (!isOpen) return;
+    if (isOpen) pendingStop = saveRecording();
+    await pendingStop;
+  }
+
+  async function saveRecording(): Promise<void> {
     const durationMin = getMeetingDurationMin(measureDurationMs());
     await closeRecorder();
     if (!existingMeetingId && findMeeting()) {

@@ -1,13 +1,6 @@
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
-import { enterText, pressButton, signUp, type Login } from './support/app';
-
-async function signIn(page: Page, { email, password }: Login): Promise<void> {
-  await page.goto('/');
-  await enterText(page, 'E-mail', email);
-  await enterText(page, 'Password', password);
-  await pressButton(page, 'Sign in');
-}
+import { enterText, pressButton, signIn, signUp } from './support/app';
 
 test('an offline edit shows in a second client (acceptance check 9)', async ({
   page,

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './support/addresses';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL, SMTP_PORT } from './support/addresses';
 import { CHROMIUM_FLAGS, findChromium } from './support/chromium';
 
 const STARTUP_TIMEOUT_MS = 120_000;
@@ -34,6 +34,8 @@ export default defineConfig({
         DEV_SPEECH: 'models',
         ALLOWED_ORIGINS: PREVIEW_URL,
         OAUTH_REDIRECT_URIS: `${PREVIEW_URL}/oauth`,
+        PUBLIC_URL: API_URL,
+        SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
       },
       url: `${API_URL}/health`,
       timeout: STARTUP_TIMEOUT_MS,

@@ -17,6 +17,13 @@ export async function signUp(page: Page): Promise<Login> {
   return login;
 }
 
+export async function signIn(page: Page, { email, password }: Login): Promise<void> {
+  await page.goto('/');
+  await enterText(page, 'E-mail', email);
+  await enterText(page, 'Password', password);
+  await pressButton(page, 'Sign in');
+}
+
 export function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole('button', { name, exact: true });
 }

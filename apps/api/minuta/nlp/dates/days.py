@@ -15,6 +15,8 @@ ONE_WEEK = dt.timedelta(weeks=1)
 MAX_YEARS_AHEAD = 8
 # A pair such as "Friday the 31st" recurs within 20 months.
 MAX_MONTHS_AHEAD = 20
+# By group name: "last week", "next week" and "the week after next".
+UNIT_OFFSETS = {"past": -1, "next": 1, "after_next": 2}
 
 
 def resolve_relative_day(expression: Expression) -> dt.date:
@@ -24,7 +26,9 @@ def resolve_relative_day(expression: Expression) -> dt.date:
 
 def resolve_weekday(expression: Expression) -> dt.date:
     """Return the weekday 1 to 7 days ahead, or 1 to 7 days back for "last Friday"."""
-    offset = -ONE_WEEK if "past" in expression.groups else ONE_DAY
+    # The count of "two Fridays from now" or "two Fridays ago".
+    weeks = int(expression.groups.get("count", 1)) * ONE_WEEK
+    offset = -weeks if "past" in expression.groups else weeks - ONE_WEEK + ONE_DAY
     return find_weekday_from(expression.today + offset, expression.get_weekday())
 
 
@@ -52,7 +56,7 @@ def resolve_start_of_unit(expression: Expression) -> dt.date:
     if "unit" not in expression.groups:
         return resolve_month_start(expression)
     unit = expression.grammar.units.get_value(expression.groups["unit"])
-    return get_unit_start(expression.today, unit, 1)
+    return get_unit_start(expression.today, unit, get_unit_offset(expression) or 1)
 
 
 def resolve_end_of_unit(expression: Expression) -> dt.date:
@@ -65,6 +69,24 @@ def resolve_end_of_unit(expression: Expression) -> dt.date:
         friday = find_weekday_from(get_unit_start(expression.today, unit, unit_offset), FRIDAY)
         return max(friday, expression.today)
     return get_unit_start(expression.today, unit, unit_offset + 1) - ONE_DAY
+
+
+def resolve_end_of_quarter(expression: Expression) -> dt.date:
+    month = int(expression.groups["quarter"]) * MONTHS_PER_UNIT[Unit.QUARTER]
+    return build_date(expression, month, monthrange(expression.today.year, month)[1])
+
+
+def resolve_middle_of_month(expression: Expression) -> dt.date:
+    return resolve_month_start(expression).replace(day=15)
+
+
+def resolve_holiday(expression: Expression) -> dt.date:
+    """Return the holiday in the expression's year, or its next occurrence if no year is named."""
+    holiday = expression.grammar.holidays.get_value(expression.groups["holiday"])
+    if named_year := expression.get_year():
+        return holiday.get_date(named_year)
+    date = holiday.get_date(expression.today.year)
+    return date if date >= expression.today else holiday.get_date(date.year + 1)
 
 
 def resolve_day_of_month(expression: Expression) -> dt.date:
@@ -114,7 +136,7 @@ def resolve_month_start(expression: Expression) -> dt.date:
 
 
 def get_unit_offset(expression: Expression) -> int:
-    return 1 if "next" in expression.groups else 0
+    return next((UNIT_OFFSETS[name] for name in expression.groups if name in UNIT_OFFSETS), 0)
 
 
 def get_unit_start(date: dt.date, unit: Unit, unit_offset: int) -> dt.date:

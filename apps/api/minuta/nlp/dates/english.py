@@ -1,5 +1,6 @@
 """English date vocabulary. vocabulary.py describes the notation."""
 
+from minuta.nlp.dates import holidays
 from minuta.nlp.dates.types import DayPeriod
 from minuta.nlp.dates.vocabulary import Rule, Unit, Vocabulary
 
@@ -21,11 +22,11 @@ ENGLISH = Vocabulary(
         "hours?|hrs?|h": Unit.HOUR,
         "days?": Unit.DAY,
         "(business|working|work) ?days?": Unit.BUSINESS_DAY,
-        "weeks?|wks?": Unit.WEEK,
+        "weeks?|wks?|eow": Unit.WEEK,
         "fortnights?": Unit.FORTNIGHT,
-        "months?": Unit.MONTH,
-        "quarters?(?! of an)": Unit.QUARTER,
-        "years?|yrs?": Unit.YEAR,
+        "months?|eom": Unit.MONTH,
+        "quarters?(?! of an)|eoq": Unit.QUARTER,
+        "years?|yrs?|eoy": Unit.YEAR,
     },
     quantities={
         "an?|another": 1,
@@ -36,6 +37,23 @@ ENGLISH = Vocabulary(
     },
     named_hours={"(12 )?(noon|midday)|lunchtime": 12, "(12 )?midnight": 0},
     named_minutes={"half": 30, "(a )?quarter": 15},
+    holidays={
+        "new year'?s( day)?(?! eve)": holidays.NEW_YEARS_DAY,
+        "((saint|st\\.?) )?valentine'?s( day)?": holidays.VALENTINES_DAY,
+        "(saint|st\\.?) patrick('?s)? day": holidays.SAINT_PATRICKS_DAY,
+        "may day|(international )?workers'? day": holidays.WORKERS_DAY,
+        "halloween": holidays.HALLOWEEN,
+        "(christmas|xmas) eve": holidays.CHRISTMAS_EVE,
+        "(christmas|xmas)( day)?(?! eve)": holidays.CHRISTMAS,
+        "new year'?s eve": holidays.NEW_YEARS_EVE,
+        "good friday": holidays.GOOD_FRIDAY,
+        "easter( sunday| day)?(?! monday)": holidays.EASTER,
+        "easter monday": holidays.EASTER_MONDAY,
+        "(mlk|martin luther king) day": holidays.US_MARTIN_LUTHER_KING_DAY,
+        "memorial day": holidays.US_MEMORIAL_DAY,
+        "labor day": holidays.US_LABOR_DAY,
+        "thanksgiving( day)?": holidays.US_THANKSGIVING,
+    },
     extra_months={"sept": 9},
     extra_weekdays={"tues": 1, "weds": 2, "thurs?": 3},
     words={
@@ -50,10 +68,17 @@ ENGLISH = Vocabulary(
         "and_a_half": "and a half",
         "minute_separator": " (?![0-9]+[ -](min|hour))(oh )?|-(?=15|30|45)",
         "clock_suffix": "o'? ?clock|sharp|h",
-        "preposition": "on|at|for|of|from|around|about|starting|(in )?the|{next}",
+        "preposition": "on|at|for|of|from|around|about|starting|1th thing|(in )?the|{next}",
         "deadline": "by|due|before|until|till|no later than",
-        "after": "after|from",
+        "after": "after|from|(?<=a week )on",
         "before": "before|prior to|ahead of",
+        "after_day": "(?<=day )|(?<=days )|(?<=morrow )|(?<=tmrw )|(?<=tmr )",
+        "after_time_word": (
+            "(?<=\\b(on|by|at) )|(?<=(till|next|this) )|(?<=(after|until) )|(?<=(before|coming) )"
+        ),
+        "numbered_quarter": "(q|(?=[1-4][a-z]{2} quarter)){quarter}([a-z]{2} quarter)?",
+        "period_preposition": "(in|by|to|into|until|for|is)( the)?",
+        "correction": "no|wait|sorry|actually|i mean|(or )?rather|make (it|that)",
         "duration_preposition": "for|of|lasting|about",
         "function_word": (
             "and|or|but|so|then|if|because|with|to|for|about|at|on|in|by|from|via|over|regarding"
@@ -63,16 +88,24 @@ ENGLISH = Vocabulary(
     },
     templates={
         Rule.RELATIVE_DAY: ["{relative_day}"],
-        Rule.WEEKDAY: ["(this )?{weekday}", "(?P<past>last|this past|previous) {weekday}"],
+        Rule.WEEKDAY: [
+            "(this )?{weekday}",
+            "(?P<past>last|(this )?past|previous) {weekday}",
+            "(?P<count>[1-9]) {weekday}s? (from (now|today)|later|(?P<past>ago))",
+        ],
         Rule.WEEKDAY_OF_WEEK: [
             "{weekday},? (of |in )?{this_or_next} week",
-            "{this_or_next} week,? (on )?{weekday}",
+            "{this_or_next} week('s|,)? (on )?{weekday}",
+            "{weekday},? (of )?(?P<past>last|(the )?previous) week",
+            "(?P<past>last|previous) week('s|,)? (on )?{weekday}",
+            "{weekday},? ((of )?the week )?(?P<after_next>after next)",
         ],
         Rule.WEEKDAY_OF_MONTH: ["({day}|last) {weekday} (of|in) {month_reference}"],
         Rule.WEEKEND: ["({this}|{next}|(over|on|at|by|for|before) the) weekend"],
         Rule.START_OF_UNIT: [
             "(early |sometime |(start|beginning) of )?{next} {calendar_unit}",
             "(early|(start|beginning) of) {month}( {year})?",
+            "{calendar_unit} (?P<after_next>after next)",
         ],
         Rule.END_OF_UNIT: [
             "end of (the |{this_or_next} )?{calendar_unit}",
@@ -80,6 +113,9 @@ ENGLISH = Vocabulary(
             "(later |sometime )?this (?=week|month){calendar_unit}",
             "(?<=by ){calendar_unit}[ -]end",
         ],
+        Rule.END_OF_QUARTER: ["end of (the )?{numbered_quarter}( {year})?"],
+        Rule.MIDDLE_OF_MONTH: ["(mid[ -]|middle of ){month_reference}( {year})?"],
+        Rule.HOLIDAY: ["{holiday},? (of )?{year}"],
         Rule.DAY_OF_MONTH: [
             "(this )?{weekday},? (the )?{ordinal_day}",
             "{day} of ({this_or_next}|the) month",
@@ -104,6 +140,7 @@ ENGLISH = Vocabulary(
             "({at} )?{clock} (in the|at) {day_period}",
             "({at} )?{minutes_after}( minutes?)? (past|after) {clock}",
             "({at} )?(?=(a )?quarter|[0-9]+ min){minutes_before}( minutes?)? (to|till?) {clock}",
+            "{at} (?=half ){minutes_after} {clock}",
             "{at} (?=2[05] ){minutes_before} to (?![0-9:]+ ?[ap]\\.?m){clock}",
         ],
         Rule.TIME_RANGE: [
@@ -111,7 +148,7 @@ ENGLISH = Vocabulary(
             "{marked_clock}{to}{end_clock}",
             "between {clock} and {marked_end_clock}",
         ],
-        Rule.DAY_PERIOD: ["((first thing |early |late )?in the|during the|at) {day_period}"],
+        Rule.DAY_PERIOD: ["((1th thing |early |late )?in the|during the|at) {day_period}"],
         Rule.DAY_PERIOD_TODAY: ["(later )?(this |to){day_period}"],
         Rule.END_OF_DAY: ["end of (the )?(business |work ?)?day|eod|cob|close of business"],
         Rule.RECURRENCE: [
@@ -121,6 +158,13 @@ ENGLISH = Vocabulary(
         ],
     },
     weak_templates={
+        Rule.START_OF_UNIT: ["(?<=remind me )in {month}( {year})?"],
+        Rule.END_OF_UNIT: [
+            # "Signed by April" can name a person.
+            "(by(?! (april|may|june))|due (in|by)) {month}( {year})?",
+            "(?=eo[wmqy]){calendar_unit}",
+        ],
+        Rule.HOLIDAY: ["{after_time_word}{holiday}", "{holiday}(?<=day|eve)"],
         Rule.DAY_OF_MONTH: [
             "{weekday},? (the )?{day}",
             "{ordinal_day}(?=,? at [0-9])",
@@ -128,7 +172,7 @@ ENGLISH = Vocabulary(
             "(on|for|{deadline}) the (?=[0-9]{2}){day}",
             "(the (?=[0-9]{2}[a-z])|on (?=[0-9]+ at )){day}",
         ],
-        Rule.NUMERIC_DATE: ["(on|{deadline}|{weekday}) {ambiguous_numeric_date}"],
+        Rule.NUMERIC_DATE: ["(on|{deadline}|{weekday_prefix}) {ambiguous_numeric_date}"],
         Rule.NOW: ["(?<=[a-z] )(?<!for )now(?=[.!?]|$)"],
         Rule.CLOCK_TIME: [
             "({at}|around|before|until) ?{clock}",
@@ -137,8 +181,13 @@ ENGLISH = Vocabulary(
             "(?=(1[0-2]|[1-9]) (15|30|45)){clock}",
             "{clock}(?=,? (tonight|(this|tomorrow) (morning|afternoon|evening)))",
         ],
-        Rule.TIME_RANGE: ["(from|at) {clock}{to}{end_clock}", "between {clock} and {end_clock}"],
-        Rule.DAY_PERIOD: ["((?<=day )|(?<=days )|(?<=tomorrow )){day_period}s?"],
+        Rule.TIME_RANGE: [
+            "(from|at) {clock}{to}{end_clock}",
+            "between {clock} and {end_clock}",
+            "{clock} (till?|until) {end_clock}",
+            "{after_day}{clock} to {end_clock}",
+        ],
+        Rule.DAY_PERIOD: ["{after_day}{day_period}s?"],
         Rule.END_OF_DAY: ["end(?= of (this |next )?(tomorrow|[a-z]+day\\b))"],
         Rule.RECURRENCE: ["(?<!the )(daily|weekly|monthly|yearly)", "everyday|{every} weekday"],
     },
@@ -146,6 +195,8 @@ ENGLISH = Vocabulary(
         "(i|we|you|they|he|she|it|that|which) (may|march)",
         "may (be|have|need|not|want|take|also|well|get|go|come|work|help|change|seem)",
         "(?<!on )(?<!by )(?<!next )(?<!this )(sat|sun)(?![.,]* (at )?[0-9])",
+        "(scale|rang(e|es|ing)|rat(e|ed|ing)|score[ds]?)( [a-z]+)? from [0-9]+ to [0-9]+",
+        "(once|twice|times) a (week|month)",
         "24/7|black friday|cyber monday|(next|coming) (weeks|months|years)",
         "^at the end of the day(?=,| it| we| you| i )",
         "[0-9.,]{1,20} (percent|dollars?|euros?|pounds?|thousand|million)",

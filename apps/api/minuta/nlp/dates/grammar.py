@@ -28,9 +28,11 @@ SHARED_PLACEHOLDERS = {
     "ordinal_day": r"(?=[0-9]+[a-z]){day}",
     "month_number": r"(?P<month>1[0-2]|0?[1-9])",
     "month_reference": r"{month}|({this_or_next} )?{the_month}",
+    "quarter": r"(?P<quarter>[1-4])",
     "year": r"(?P<year>(19|20)[0-9]{2})",
     "year_suffix": r"((\.?,? | {of} |,)(?=[0-9]{4})|[/.-]| ')(?P<year>(19|20)?[0-9]{2})",
     "separator": r"\.? ?|[/-]",
+    "clause_boundary": r" ?($|[.,;:!?)\"-])| {function_word}\b",
     "this_or_next": r"{this}|(?P<next>{next})",
     # Without a year, "1/2" can be a fraction, "4.22" a decimal and "4-22" a range.
     "numeric_date": (
@@ -44,11 +46,17 @@ SHARED_PLACEHOLDERS = {
         r"[a-z]|[0-9]{1,2}:[0-9]{2}|(0[0-9]|[7-9]|[12][0-9]) ?(h|hs|hrs)(?![a-z])"
         r"|[0-9][0-9 .oh-]{0,7}([ap]\.? ?m\b|o'? ?clock)"
     ),
+    # After a weekday, "6.30" and "3-4" are a time and a time range rather than numeric dates.
+    "dotted_clock": r"[0-9]{1,2}\.(00|15|30|45)",
+    "hour_pair": r"[0-9]{1,2}-[0-9]{1,2}",
+    "weekday_prefix": r"{weekday}(?! ({dotted_clock}|{hour_pair}))",
     "marked_clock": r"(?={clock_marker}){clock}",
     "marked_end_clock": r"(?={clock_marker}){end_clock}",
     "number": r"[0-9]{1,3}([.,][0-9]{1,2})?",
+    # "hora y media" has no count.
+    "implied_count": r"(?={unit_name} {and_a_half})",
     "length_term": (
-        r"({number}[ -]?|{quantity}[ -])({and_a_half} )?{unit_name}"
+        r"({number}[ -]?|{quantity}[ -]|{implied_count})({and_a_half} )?{unit_name}"
         r"( {and_a_half}|(?<=h)[0-5][0-9]( ?min|m)?)?"
     ),
     "length": r"(?P<length>{length_term}(,? ({and} )?{length_term}){0,3})",
@@ -64,6 +72,11 @@ SHARED_TEMPLATES = {
         "{day}[/-]{year}[/-]{month}",
     ],
     Rule.NUMERIC_DATE: ["({weekday},? )?{numeric_date}"],
+}
+
+SHARED_WEAK_TEMPLATES = {
+    Rule.CLOCK_TIME: ["{after_day}(?={dotted_clock}){clock}"],
+    Rule.TIME_RANGE: ["{after_day}(?={hour_pair}){clock}-{end_clock}(?={clause_boundary})"],
 }
 
 SHARED_NON_DATES = [
@@ -104,27 +117,34 @@ class Grammar:
         self.quantities = Lexicon(vocabulary.quantities)
         self.named_hours = Lexicon(vocabulary.named_hours)
         self.named_minutes = Lexicon(vocabulary.named_minutes)
+        self.holidays = Lexicon(vocabulary.holidays)
         self.placeholders = SHARED_PLACEHOLDERS | vocabulary.words | self.build_placeholders()
 
         self.rule_patterns = [
             *self.compile_rules(SHARED_TEMPLATES, is_weak=False),
             *self.compile_rules(vocabulary.templates, is_weak=False),
+            *self.compile_rules(SHARED_WEAK_TEMPLATES, is_weak=True),
             *self.compile_rules(vocabulary.weak_templates, is_weak=True),
         ]
         self.non_date = self.compile_phrase("|".join(SHARED_NON_DATES + vocabulary.non_dates))
         self.duration = self.compile_phrase("({duration_preposition} ){0,3}{length}")
         self.length_term = self.compile_phrase(
-            "((?P<number>{number})[ -]?|(?P<quantity>{quantity})[ -])"
+            "((?P<number>{number})[ -]?|(?P<quantity>{quantity})[ -]|{implied_count})"
             "(?P<leading_half>{and_a_half} )?{unit}"
             "((?P<trailing_half> {and_a_half})|(?P<minutes>[0-5][0-9])( ?min|m)?)?"
         )
         self.deadline = self.compile_phrase("{deadline}")
+        self.correction = self.compile_template("[,.]? ({correction}[,.]? ){1,3}")
+        self.month_or_quarter = self.compile_phrase(
+            "(^:? |{period_preposition} )({month}|{numbered_quarter})( ({of} )?{year})?"
+            "(?={clause_boundary})"
+        )
         # The next two match the text before an expression, and the last one the text after it.
         self.prepositions = self.compile_template(r"(?<![\w-])(({preposition}|{deadline}) ){1,4}$")
         self.shift = self.compile_template(
             LEFT_BOUNDARY + "{length} ({after}|(?P<past>{before})) ({preposition} )?$"
         )
-        self.clause_boundary = self.compile_template(r" ?($|[.,;:!?)\"-])| {function_word}\b")
+        self.clause_boundary = self.compile_template("{clause_boundary}")
 
     def build_placeholders(self) -> dict[str, str]:
         calendar_units = [key.pattern for key, unit in self.units.entries if unit in CALENDAR_UNITS]
@@ -134,12 +154,13 @@ class Grammar:
             "weekday": rf"(?P<weekday>{self.weekdays.pattern})((?<!\w\w\w\w)\.(?=,? ))?",
             "relative_day": f"(?P<relative_day>{self.relative_days.pattern})",
             "day_period": f"(?P<day_period>{self.day_periods.pattern})",
+            "holiday": f"(?P<holiday>{self.holidays.pattern})",
             "unit_name": self.units.pattern,
             "unit": "(?P<unit>{unit_name})",
             "calendar_unit": f"(?P<unit>{'|'.join(calendar_units)})",
             "quantity": self.quantities.pattern,
             "named_hour": self.named_hours.pattern,
-            "minutes": f"[0-5]?[0-9]|{self.named_minutes.pattern}",
+            "minutes": f"{self.named_minutes.pattern}|[0-5]?[0-9]",
             "minutes_after": "(?P<minutes_after>{minutes})",
             "minutes_before": "(?P<minutes_before>{minutes})",
             "clock": build_clock_template(""),

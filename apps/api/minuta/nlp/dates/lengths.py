@@ -29,7 +29,7 @@ def parse_length(text: str, grammar: Grammar, is_negative: bool = False) -> Leng
         if term["number"]:
             count = float(term["number"].replace(",", "."))
         else:
-            count = grammar.quantities.get_value(term["quantity"])
+            count = grammar.quantities.get_value(term["quantity"]) if term["quantity"] else 1
         if term["leading_half"] or term["trailing_half"]:
             count += 0.5
         counts[grammar.units.get_value(term["unit"])] += count

@@ -11,9 +11,11 @@ from minuta.nlp.dates.lengths import parse_length, shift_date
 from minuta.nlp.dates.locales import is_day_first
 from minuta.nlp.dates.resolution import resolve_expression
 from minuta.nlp.dates.schedule import combine_matches
-from minuta.nlp.dates.times import END_OF_DAY
+from minuta.nlp.dates.times import END_OF_DAY, inherit_half_day
 from minuta.nlp.dates.types import DateMatch
-from minuta.nlp.numbers import MASK_CHARACTER, normalize_text
+from minuta.nlp.dates.vocabulary import Rule
+from minuta.nlp.numbers import MASK_CHARACTER, mask_match, normalize_text
+from minuta.nlp.text import fold_text
 
 
 def find_dates(
@@ -26,14 +28,35 @@ def find_dates(
     """
     context = Context(get_grammar(language), reference_time, is_day_first(language, region))
     normalized = normalize_text(text, language)
-    parts = find_parts(normalized.text, context)
+    parts = combine_adjacent(find_parts(normalized.text, context), normalized.text)
     matches = []
-    for match in combine_adjacent(parts, normalized.text):
+    for match in apply_corrections(parts, normalized.text, language):
         start, end = normalized.get_source_span(match.start, match.end)
         is_end_of_today = match.date is None and match.time == END_OF_DAY
         date = reference_time.date() if is_end_of_today else match.date
         matches.append(replace(match, start=start, end=end, date=date))
     return matches
+
+
+def find_period_end(text: str, language: Language, reference_time: dt.datetime) -> dt.date | None:
+    """Return the last day of the month or quarter in "to March" or "in Q2".
+
+    find_dates skips these, because most describe something: "the March invoice".
+    """
+    grammar = get_grammar(language)
+    masked_text = grammar.non_date.sub(mask_match, normalize_text(text, language).text)
+    matches = list(grammar.month_or_quarter.finditer(masked_text))
+    if not matches:
+        return None
+    groups = {name: value for name, value in matches[-1].groupdict().items() if value}
+    context = Context(grammar, reference_time, is_day_first(language, None))
+    rule = Rule.END_OF_QUARTER if "quarter" in groups else Rule.END_OF_UNIT
+    return resolve_expression(rule, Expression(matches[-1].span(), groups, context)).date
+
+
+def is_correction(text: str, language: Language) -> bool:
+    """Return whether text, which separates two values, retracts the first: ", no wait, "."""
+    return get_grammar(language).correction.fullmatch(fold_text(text)) is not None
 
 
 def mask_dates(normalized_text: str, language: Language) -> str:
@@ -71,6 +94,17 @@ def combine_adjacent(parts: list[DateMatch], text: str) -> list[DateMatch]:
     for part in parts:
         if matches and is_continuation(matches[-1], part, text):
             matches[-1] = combine_matches(matches[-1], part)
+        else:
+            matches.append(part)
+    return matches
+
+
+def apply_corrections(parts: list[DateMatch], text: str, language: Language) -> list[DateMatch]:
+    """Read "Monday at 3, no wait, at 4" as one match, in which the later values win."""
+    matches: list[DateMatch] = []
+    for part in parts:
+        if matches and is_correction(text[matches[-1].end : part.start], language):
+            matches[-1] = combine_matches(inherit_half_day(part, matches[-1]), matches[-1])
         else:
             matches.append(part)
     return matches

@@ -1,5 +1,6 @@
 """Brazilian and European Portuguese date vocabulary. vocabulary.py describes the notation."""
 
+from minuta.nlp.dates import holidays
 from minuta.nlp.dates.types import DayPeriod
 from minuta.nlp.dates.vocabulary import Rule, Unit, Vocabulary
 
@@ -31,6 +32,17 @@ PORTUGUESE = Vocabulary(
     quantities={"mei[ao]": 0.5, "1 quarto de": 0.25, "1 par de": 2},
     named_hours={"meio[ -]?dia": 12, "meia[ -]?noite": 0},
     named_minutes={"meia": 30, "(1 )?quarto": 15},
+    holidays={
+        "(dia de )?ano[ -]novo": holidays.NEW_YEARS_DAY,
+        "dia de reis": holidays.EPIPHANY,
+        "dia do trabalh(o|ador)": holidays.WORKERS_DAY,
+        "(vespera|noite) de natal": holidays.CHRISTMAS_EVE,
+        "(dia de )?natal": holidays.CHRISTMAS,
+        "reveillon|passagem de ano|(vespera|noite) de ano[ -]novo": holidays.NEW_YEARS_EVE,
+        "(terca([ -]feira)? de )?carnaval": holidays.CARNIVAL,
+        "sexta([ -]feira)? santa": holidays.GOOD_FRIDAY,
+        "((dia|domingo) de )?pascoa": holidays.EASTER,
+    },
     extra_months={},
     extra_weekdays={
         "segunda([ -]feira)?|2\\.?a[ -]feira": 0,
@@ -58,6 +70,16 @@ PORTUGUESE = Vocabulary(
         "deadline": "ate|antes|(com )?prazo",
         "after": "(depois|a partir|a contar) d[eao]|apos",
         "before": "antes d[eao]",
+        "after_day": (
+            "(?<=hoje )|(?<=(feira|terca|sexta) )|(?<=(amanha|quarta|quinta|sabado) )"
+            "|(?<=(segunda|domingo) )"
+        ),
+        "after_time_word": (
+            "(?<=\\bn[ao] )|(?<=ate [ao] )|(?<=ate ao )|(?<=antes d[ao] )|(?<=depois d[ao] )"
+        ),
+        "numbered_quarter": "(q|(?=[1-4]\\S{1,2} trimestre)){quarter}(\\S{1,2} trimestre)?",
+        "period_preposition": "em|no|(para|ate)( o)?|pr[ao]|e",
+        "correction": "nao(?=,| (melhor|espera))|(ou )?melhor|espera|alias|quer dizer|digo",
         "duration_preposition": "(com )?duracao|de|por|durante|com|cerca",
         "ordinal_weekday": "segunda|quarta|quinta|sexta",
         "function_word": (
@@ -76,6 +98,7 @@ PORTUGUESE = Vocabulary(
             "{weekday},? ([dn]a )?semana (?P<next>{coming})",
             "{this_or_next} semana,? (n[ao] )?{weekday}",
             "semana (?P<next>{coming}),? (n[ao] )?{weekday}",
+            "{weekday},? ([dn]a )?semana (?P<past>passada)",
         ],
         Rule.WEEKDAY_OF_MONTH: ["({day}|ultim[ao]) {weekday} (d[eo] )?{month_reference}"],
         Rule.WEEKEND: ["{end}[ -]de[ -]semana( {coming})?"],
@@ -90,6 +113,9 @@ PORTUGUESE = Vocabulary(
             "({end}|ultimo dia) d[eo] {month_reference}( de {year})?",
             "(ainda )?{this} (?=semana|mes){calendar_unit}",
         ],
+        Rule.END_OF_QUARTER: ["{end} do {numbered_quarter}( de {year})?"],
+        Rule.MIDDLE_OF_MONTH: ["(meados|meio) d[eo] {month_reference}( de {year})?"],
+        Rule.HOLIDAY: ["{holiday} (de )?{year}"],
         Rule.DAY_OF_MONTH: [
             "({weekday},? (n?o )?)?dia {day}",
             "(dia )?{day} (d[eo] )?{this_or_next} mes",
@@ -139,14 +165,19 @@ PORTUGUESE = Vocabulary(
         ],
     },
     weak_templates={
-        Rule.START_OF_UNIT: ["(para a|para o|pra) {calendar_unit}"],
+        Rule.START_OF_UNIT: [
+            "(para a|para o|pra) {calendar_unit}",
+            "((?<=lembr[ae] )|(?<=lembr[ae][ -]me ))em {month}( de {year})?",
+        ],
+        Rule.END_OF_UNIT: ["ate {month}( de {year})?"],
+        Rule.HOLIDAY: ["({after_time_word}|(?=dia |sexta|terca|domingo)){holiday}"],
         Rule.DAY_OF_MONTH: ["{weekday},? {day}"],
         Rule.CALENDAR_DATE: ["em {month} {day}({year_suffix})?"],
-        Rule.NUMERIC_DATE: ["(em|no|ate|{weekday}) {ambiguous_numeric_date}"],
+        Rule.NUMERIC_DATE: ["(em|no|ate|{weekday_prefix}) {ambiguous_numeric_date}"],
         Rule.NOW: ["(?<=[a-z] )(?<!por )(?<!ate )agora(?=[.!?]|$)"],
         Rule.CLOCK_TIME: [
             "(?=[0-9]{1,2} e meia){clock}",
-            "((?<=amanha )|(?<=hoje )|(?<=feira ))(?=([7-9]|[12][0-9]) horas){clock}",
+            "{after_day}(?=([7-9]|[12][0-9]) horas|[1-6]h){clock}",
         ],
         Rule.DAY_PERIOD: ["(?<=amanha ){day_period}"],
         Rule.END_OF_DAY: ["{end}(?= d[a-z]+ (hoje|amanha|terca|sabado|domingo|{ordinal_weekday}))"],
@@ -155,14 +186,18 @@ PORTUGUESE = Vocabulary(
         "{ordinal_weekday}s? (via|vez|parcela|prestacao|fase|etapa|opcao|versao|parte|metade|mao)",
         "{ordinal_weekday} (rodada|ronda|edicao|tentativa|chance|opiniao|pagina|linha|coluna|dose)",
         "{ordinal_weekday} (semana|quinzena|pergunta|questao|coisa|pessoa|clausula|posicao|vista)",
+        # "Na segunda reunião" is the second meeting, unless a time follows.
+        "(?<=\\b[nd]a ){ordinal_weekday} ([a-z]+[cis]ao|chamada|entrevista|visita|proposta|fatura)"
+        "(?!.{0,40} (as [0-9]|[0-9]+h))",
+        "com( o)? domingo",
         "(?<!ate )(?<!para )(a|1|minha|nossa|sua) {ordinal_weekday}(?![ -]feira| que vem| as? )",
         "(?<!na )(ter|dom)(?![.,]+ ?[0-9])|[0-9]+ seg",
-        "(por|durante|duracao( de)?) [0-9]{1,2} ?h[0-9]{0,2}",
+        "(por|durante|duracao( de)?) [0-9]{1,2} ?h[0-9]{0,2}|[1-6]h[0-9]{0,2} de duracao",
         "(bom|por|ao) dia|hoje em dia|boa (tarde|noite)|bom {end} de semana|1 (mar|set|marco) de",
         # "um" and "uma" are articles in "ligar a um cliente".
         "(?<!daqui )a 1 (?!({function_word}|hora|menos|hoje|amanha)\\b)[a-z]{4,}",
         # "as" is the article before a plural noun: "as duas propostas".
-        "as [0-9]+ (?!horas|minutos|menos|antes|depois|apos|tod[ao]s|[a-z]+mos\\b)[a-z]{3,}s",
+        "as [0-9]+ (?!horas|minutos|menos|antes|depois|apos|alias|tod[ao]s|[a-z]+mos\\b)[a-z]{3,}s",
         "[0-9.,]{1,20} (por cento|reais|euros?|dolares|mil|milhoes)",
     ],
 )

@@ -1,5 +1,6 @@
 """Spanish date vocabulary. vocabulary.py describes the notation."""
 
+from minuta.nlp.dates import holidays
 from minuta.nlp.dates.types import DayPeriod
 from minuta.nlp.dates.vocabulary import Rule, Unit, Vocabulary
 
@@ -31,6 +32,18 @@ SPANISH = Vocabulary(
     quantities={"medi[ao]": 0.5, "(1 )?cuarto de": 0.25, "1 par de": 2},
     named_hours={"(12 del )?medio ?dia": 12, "(12 de la )?media ?noche": 0},
     named_minutes={"media": 30, "(1 )?cuarto": 15},
+    holidays={
+        "(dia de )?ano nuevo": holidays.NEW_YEARS_DAY,
+        "(dia de )?reyes": holidays.EPIPHANY,
+        "(dia de )?san valentin": holidays.VALENTINES_DAY,
+        "dia del trabaj(o|ador)": holidays.WORKERS_DAY,
+        "noche ?buena": holidays.CHRISTMAS_EVE,
+        "(dia de )?navidad": holidays.CHRISTMAS,
+        "noche ?vieja": holidays.NEW_YEARS_EVE,
+        "viernes santo": holidays.GOOD_FRIDAY,
+        "((dia|domingo) de )?pascua": holidays.EASTER,
+        "lunes de pascua": holidays.EASTER_MONDAY,
+    },
     extra_months={"sep|setiembre": 9},
     extra_weekdays={"mier": 2},
     words={
@@ -55,6 +68,14 @@ SPANISH = Vocabulary(
         "deadline": "hasta|antes|a mas tardar|como (muy )?tarde",
         "after": "(despues|a partir) del?|desde",
         "before": "antes del?",
+        "after_day": (
+            "(?<=hoy )|(?<=lunes )|(?<=(manana|martes|jueves|sabado) )|(?<=(viernes|domingo) )"
+            "|(?<=miercoles )"
+        ),
+        "after_time_word": "(?<=\\be[nl] )|(?<=hasta )|(?<=antes de )|(?<=despues de )",
+        "numbered_quarter": "(q|(?=[1-4]\\S{1,3} trimestre)){quarter}(\\S{1,3} trimestre)?",
+        "period_preposition": "(en|para|hasta|es)( el)?|al?",
+        "correction": "no(?=,| (mejor|espera|perdon))|(o )?mejor( dicho)?|espera|perdon|digo",
         "duration_preposition": "(con (1 )?)?duracion|de|por|durante|que dure",
         "function_word": (
             "y|o|pero|con|para|sobre|en|al?|el|la|por|que|si|yo|me|tengo|tenemos|hay|voy|vamos"
@@ -72,6 +93,7 @@ SPANISH = Vocabulary(
             "{weekday},? (de )?la semana (?P<next>{coming})",
             "{this_or_next} semana,? (el )?{weekday}",
             "semana (?P<next>{coming}),? (el )?{weekday}",
+            "{weekday},? (de )?la semana (?P<past>pasada)",
         ],
         Rule.WEEKDAY_OF_MONTH: ["({day}|ultimo) {weekday} del? {month_reference}"],
         Rule.WEEKEND: ["(fin de semana|finde)( {coming})?"],
@@ -86,6 +108,9 @@ SPANISH = Vocabulary(
             "({end}|ultimo dia) del? {month_reference}( del? {year})?",
             "{this} (mism[ao] )?(?=semana|mes){calendar_unit}",
         ],
+        Rule.END_OF_QUARTER: ["{end} del {numbered_quarter}( del? {year})?"],
+        Rule.MIDDLE_OF_MONTH: ["mediados del? {month_reference}( del? {year})?"],
+        Rule.HOLIDAY: ["{holiday} (del? )?{year}"],
         Rule.DAY_OF_MONTH: [
             "({weekday},? (el )?)?dia {day}",
             "(dia )?{day} del? {this_or_next} mes",
@@ -134,11 +159,18 @@ SPANISH = Vocabulary(
         ],
     },
     weak_templates={
+        Rule.START_OF_UNIT: ["(?<=recuerdame )en {month}( del? {year})?"],
+        Rule.END_OF_UNIT: ["(hasta|a mas tardar en) {month}( del? {year})?"],
+        Rule.HOLIDAY: ["({after_time_word}|(?=dia )){holiday}"],
         Rule.DAY_OF_MONTH: ["{weekday},? {day}", "d?el (?![0-9]+th){day}"],
         Rule.CALENDAR_DATE: ["(en|el) {month} {day}({year_suffix})?"],
-        Rule.NUMERIC_DATE: ["(el|{weekday}) {ambiguous_numeric_date}"],
+        Rule.NUMERIC_DATE: ["(el|{weekday_prefix}) {ambiguous_numeric_date}"],
         Rule.NOW: ["(?<=[a-z] )(?<!por )(?<!hasta )ahora(?=[.!?]|$)"],
-        Rule.CLOCK_TIME: ["(?=[0-9]{1,2} y (media|cuarto)){clock}", "de las {clock}"],
+        Rule.CLOCK_TIME: [
+            "(?=[0-9]{1,2} y (media|cuarto)){clock}",
+            "de las {clock}",
+            "{after_day}tipo {clock}",
+        ],
         Rule.TIME_RANGE: ["de {clock} a {end_clock}"],
         Rule.DAY_PERIOD: ["(?<=manana )(?=temprano){day_period}"],
         Rule.END_OF_DAY: [
@@ -147,8 +179,11 @@ SPANISH = Vocabulary(
     },
     non_dates=[
         "hoy (en dia|por hoy)|(por|al) dia(?= [0-9]+ [a-z]{4})|buen fin de semana|santo domingo",
+        # Domingo is also a given name.
+        "(con|(?<!es )a|don|senor) domingo",
         # "mar" is the sea unless it is beside a day number.
         "(?<![0-9][ /-])(?<![0-9] de )mar(?![.,]*[ /-][0-9])|1 mar de",
+        "(capitulos|paginas|puntos|diapositivas|escala) del [0-9]+ al [0-9]+",
         # "las" is the article before a plural noun: "a las dos empresas".
         "las [0-9]+ (?!horas|menos|antes|despues|tod[ao]s|[a-z]+mos\\b)[a-z]{2,}[ao]s",
         "las [0-9]+ [a-z]+(ones|ades)",

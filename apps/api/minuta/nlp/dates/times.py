@@ -77,6 +77,15 @@ def apply_day_period(match: DateMatch, day_period: DayPeriod) -> DateMatch:
     return replace(match, time=time, end_time=end_time, is_hour_ambiguous=False)
 
 
+def inherit_half_day(match: DateMatch, retracted: DateMatch) -> DateMatch:
+    """Read the "8" of "7pm, no, 8" within 6 hours of the explicit time that it replaces."""
+    is_ambiguous_clock = match.is_hour_ambiguous and not match.end_time
+    if not (match.time and retracted.time and is_ambiguous_clock) or retracted.is_hour_ambiguous:
+        return match
+    start = max(add_minutes(retracted.time, -MINUTES_PER_HALF_DAY // 2), WORKING_HOURS_START)
+    return replace(match, time=move_into_half_day(match.time, start))
+
+
 def read_clock(expression: Expression, group_prefix: str) -> tuple[dt.time, bool]:
     """Return the time, and whether the text leaves its half of the day open."""
     hour_text = expression.groups[f"{group_prefix}hour"]

@@ -8,6 +8,7 @@ A {name} in a template is a placeholder, defined in words or in grammar.py.
 from dataclasses import dataclass
 from enum import Enum, auto
 
+from minuta.nlp.dates.holidays import Holiday
 from minuta.nlp.dates.types import DayPeriod
 
 
@@ -21,6 +22,9 @@ class Rule(Enum):
     WEEKEND = auto()
     START_OF_UNIT = auto()
     END_OF_UNIT = auto()
+    END_OF_QUARTER = auto()
+    MIDDLE_OF_MONTH = auto()
+    HOLIDAY = auto()
     DAY_OF_MONTH = auto()
     CALENDAR_DATE = auto()
     NUMERIC_DATE = auto()
@@ -55,6 +59,7 @@ class Vocabulary:
     quantities: dict[str, float]
     named_hours: dict[str, int]
     named_minutes: dict[str, int]
+    holidays: dict[str, Holiday]
     extra_months: dict[str, int]
     extra_weekdays: dict[str, int]
     # Placeholders of this language, for its own templates and for the shared ones in grammar.py.

@@ -39,6 +39,17 @@ from tests.support.dates import REFERENCE_TIME, parse_schedule
         ("en", "the first Friday of March", "2027-03-05"),
         ("es", "el último lunes de febrero", "2027-02-22"),
         ("es", "el segundo lunes de marzo", "2027-03-08"),
+        ("en", "by eow", "2027-01-08"),
+        ("en", "a week on Friday", "2027-01-15"),
+        ("en", "two Mondays from now", "2027-01-18"),
+        ("en", "the week after next", "2027-01-18"),
+        ("en", "Tuesday last week", "2026-12-29"),
+        ("en", "end of Q2", "2027-06-30"),
+        ("en", "by March", "2027-03-31"),
+        ("en", "remind me in March to renew", "2027-03-01"),
+        ("es", "a mediados de febrero", "2027-02-15"),
+        ("es", "el lunes, perdón, el martes", "2027-01-12"),
+        ("pt", "na segunda reunião com o Rui às 10", "2027-01-11"),
     ],
 )
 def test_relative_date_is_resolved(language, text, expected_date):
@@ -83,6 +94,23 @@ def test_absolute_date_is_resolved(language, text, expected_date):
 )
 def test_numeric_date_follows_the_order_of_the_region(language, region, text, expected_date):
     assert str(parse_schedule(text, language, region=region).date) == expected_date
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_date"),
+    [
+        ("en", "by Christmas", "2027-12-25"),
+        ("en", "on Christmas Eve", "2027-12-24"),
+        ("en", "New Year's Day", "2028-01-01"),
+        ("en", "two weeks before Thanksgiving", "2027-11-11"),
+        ("en", "Easter 2028", "2028-04-16"),
+        ("pt", "antes do Natal", "2027-12-25"),
+        ("pt", "na sexta-feira santa", "2027-03-26"),
+        ("es", "en Nochevieja", "2027-12-31"),
+    ],
+)
+def test_holiday_is_resolved(language, text, expected_date):
+    assert str(parse_schedule(text, language).date) == expected_date
 
 
 def test_current_weekday_means_next_week():

@@ -21,6 +21,7 @@ from minuta.nlp.dates.durations import find_duration
         ("pt", "workshop por 8h", 480),
         ("es", "una hora y media", 90),
         ("es", "un cuarto de hora", 15),
+        ("es", "de hora y media", 90),
     ],
 )
 def test_duration_is_resolved(language, text, expected_minutes):

@@ -36,6 +36,13 @@ TEXTS = st.one_of(st.text(), st.lists(st.sampled_from(FRAGMENTS), max_size=12).m
         ("es", "escribir a las dos empresas"),
         ("es", "subir el 15 por ciento"),
         ("es", "hablar con Julio más tarde"),
+        ("es", "llamar a Domingo"),
+        ("en", "plan the Christmas party"),
+        ("en", "send the EOM report"),
+        ("en", "the memo written by April"),
+        ("en", "on a scale from one to seven"),
+        ("pt", "falar do preço na segunda reunião"),
+        ("pt", "visitar o cliente em Natal"),
     ],
 )
 def test_text_that_resembles_a_date_has_no_match(language, text):

@@ -33,6 +33,12 @@ from tests.support.dates import parse_schedule
         ("es", "a las tres y cuarto", "15:15"),
         ("es", "a las nueve menos diez de la noche", "20:50"),
         ("es", "mañana a las 6 de la mañana", "06:00"),
+        ("en", "thursday 6.30", "18:30"),
+        ("en", "at half 3", "15:30"),
+        ("en", "monday at 7pm no wait at 8", "20:00"),
+        ("pt", "amanhã 3h", "15:00"),
+        ("pt", "às dez menos um quarto", "09:45"),
+        ("es", "el martes 15.30", "15:30"),
     ],
 )
 def test_time_is_resolved(language, text, expected_time):
@@ -50,6 +56,7 @@ def test_time_is_resolved(language, text, expected_time):
         ("pt", "14:00–15:00", "14:00-15:00"),
         ("es", "de 11 a 1 de la tarde", "11:00-13:00"),
         ("es", "entre las 3 y las 5", "15:00-17:00"),
+        ("en", "friday 3-4", "15:00-16:00"),
     ],
 )
 def test_time_range_is_resolved(language, text, expected_range):

@@ -23,6 +23,11 @@ HEADER = f"""\
 """
 
 
+def read_utterances(data_directory: Path, file_name: str) -> list[Record]:
+    path = data_directory / "utterances" / file_name
+    return [json.loads(line) for line in path.read_bytes().splitlines()]
+
+
 def fit_weights(records: Sequence[Record]) -> Weights:
     records = [record for record in records if record["source_intent"] not in IGNORED_INTENTS]
     vectorizer = CountVectorizer(analyzer=extract_features, min_df=MIN_FEATURE_COUNT)
@@ -40,8 +45,7 @@ def run_training() -> None:
 
     lines = []
     for language in Language:
-        path = data_directory / "utterances" / f"massive_{language}.jsonl"
-        records = [json.loads(line) for line in path.read_bytes().splitlines()]
+        records = read_utterances(data_directory, f"massive_{language}.jsonl")
         for feature, weights in fit_weights(records).items():
             lines.append("\t".join([language, feature, *(f"{weight:.2f}" for weight in weights)]))
     WEIGHTS_PATH.write_text(HEADER + "\n".join(lines) + "\n", encoding="utf-8")

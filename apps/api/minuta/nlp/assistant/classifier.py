@@ -34,9 +34,8 @@ def extract_features(text: str) -> set[str]:
     return {*prefixes, *pairs}
 
 
-def predict_intent(text: str, language: Language) -> Intent:
+def predict_intent(text: str, weights: Weights) -> Intent:
     """Return the intent whose probability reaches MIN_PROBABILITY, or OTHER."""
-    weights = load_weights()[language]
     features = (extract_features(text) | {INTERCEPT_FEATURE}) & weights.keys()
     scores = [math.fsum(column) for column in zip(*map(weights.__getitem__, features), strict=True)]
     best_score = max(scores)

@@ -1,5 +1,6 @@
 """Reads the changes to a deal."""
 
+from dataclasses import replace
 from typing import Any
 
 from minuta.nlp.assistant.names import WORD, Mention, find_record_mentions
@@ -8,6 +9,7 @@ from minuta.nlp.assistant.references import set_reference
 from minuta.nlp.assistant.request import Request
 from minuta.nlp.assistant.types import Action, ActionType
 from minuta.nlp.currencies import CURRENCY_NAMES, resolve_currency
+from minuta.nlp.dates.parser import find_period_end, is_correction
 from minuta.nlp.dates.schedule import merge_matches
 from minuta.nlp.dates.types import DateMatch
 from minuta.nlp.money import AmountMatch, find_amounts
@@ -64,9 +66,17 @@ def _read_stage(request: Request) -> dict[str, Any]:
             if deal.target_markers.match_end(preceding_text) or preceding_text.endswith(": "):
                 return {"stage": stage}
     for stage, phrases in deal.outcomes.items():
-        if phrases.find(text):
+        outcome = phrases.find(text)
+        if outcome and not _has_other_object(request, outcome.end()):
             return {"stage": stage}
     return {}
+
+
+def _has_other_object(request: Request, verb_end: int) -> bool:
+    """Recognize "Alder lost their CFO", where the deal's blanked name is the subject."""
+    is_deal_subject = "\n" in request.text[:verb_end]
+    other_object = request.vocabulary.deal.other_objects.match(request.undated_text, verb_end)
+    return is_deal_subject and other_object is not None and other_object.start() == verb_end + 1
 
 
 def _read_value(request: Request) -> dict[str, Any]:
@@ -82,6 +92,9 @@ def _read_value(request: Request) -> dict[str, Any]:
     targets = [item for item in amounts if deal.target_markers.match_end(text[: item.start])]
     amount = (targets or amounts)[0]
     is_relative = deal.relative_changes.match_end(text[: amount.start].replace("\n", " "))
+    for later_amount in amounts:
+        if is_correction(text[amount.end : later_amount.start], context.language):
+            amount = replace(later_amount, currency=later_amount.currency or amount.currency)
     value = None if amount.value is None or is_relative else f"{amount.value:.2f}"
     return {"value": value, "currency": amount.currency} if amount.currency else {"value": value}
 
@@ -108,7 +121,7 @@ def _read_currency(request: Request) -> dict[str, Any]:
 
 
 def _read_expected_close(request: Request) -> dict[str, Any]:
-    deal = request.vocabulary.deal
+    deal, context = request.vocabulary.deal, request.context
     marker = deal.close_markers.find(request.text)
     has_verb = deal.verbs.match(request.command)
     dates = [
@@ -118,8 +131,12 @@ def _read_expected_close(request: Request) -> dict[str, Any]:
         or (has_verb and _is_target_date(request, match))
     ]
     # The last date is the new one in "from March 3 to March 10".
-    schedule = merge_matches(dates[-1:], request.context.reference_time)
-    return {"expected_close": schedule.date} if schedule.date else {}
+    date = merge_matches(dates[-1:], context.reference_time).date
+    # "We closed it in March" reports an outcome, whose month is past.
+    if marker and not date and _read_stage(request).get("stage") not in {"won", "lost"}:
+        following_text = request.text[marker.end() :]
+        date = find_period_end(following_text, context.language, context.reference_time)
+    return {"expected_close": date} if date else {}
 
 
 def _is_target_date(request: Request, match: DateMatch) -> bool:

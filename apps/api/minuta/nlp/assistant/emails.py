@@ -24,7 +24,7 @@ def parse_email(request: Request) -> Action:
     addresses = [_resolve_recipient(action, recipient) for recipient in recipients]
     subject, body = _split_content(Request(content, request.context))
     subject = subject or _strip_topic_markers(topic, request.vocabulary)
-    body = remove_quotes(body.lstrip(LEADING_PUNCTUATION).rstrip(" ,"))
+    body = remove_quotes(capitalize_first_word(body.lstrip(LEADING_PUNCTUATION).rstrip(" ,")))
     action.fields = {
         "to": list(dict.fromkeys(filter(None, addresses))),
         "subject": build_title(subject, request.vocabulary) or _derive_subject(body),
@@ -113,13 +113,14 @@ def _split_content(content: Request) -> tuple[str, str]:
 def _split_after_subject(content: Request, start: int) -> tuple[str, str]:
     text = content.text
     start = skip_separators(text, start)
-    body_markers = content.vocabulary.email.body_markers
+    email = content.vocabulary.email
     ends = [
-        body_markers.find(content.unquoted_text, start),
+        email.body_markers.find(content.unquoted_text, start)
+        or email.body_labels.find(content.unquoted_text, start + 1),
         SUBJECT_END.search(content.unquoted_text, start),
     ]
     end = min((match.start() for match in ends if match), default=len(text))
-    marker = body_markers.match(text, end)
+    marker = email.body_markers.match(text, end) or email.body_labels.match(text, end)
     return text[start:end], text[marker.end() if marker else end :]
 
 

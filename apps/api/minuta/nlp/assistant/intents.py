@@ -100,12 +100,17 @@ def _is_implicit_meeting(request: Request) -> bool:
 def _is_implicit_task(request: Request) -> bool:
     """Recognize "call Ana", "pay the rent tomorrow" and "I have to pay the rent"."""
     task = request.vocabulary.task
+    if task.assignment_verbs.match(request.command):
+        return True
     has_obligation = task.obligations.match(request.undated_text)
     if not task.verbs.match(request.command):
         return bool(has_obligation and request.dates) and not is_doubtful(request)
     has_mention = any(find_mentions_by_type(request, request.text).values())
-    return bool(has_obligation or request.dates or has_mention)
+    has_priority = any(phrases.find(request.text) for phrases in task.priorities.values())
+    return bool(has_obligation or request.dates or has_mention or has_priority)
 
 
 def _has_refusal(text: str, vocabulary: Vocabulary) -> bool:
+    # "Don't forget" has the words of a refusal and the opposite meaning.
+    text = vocabulary.task.indirect_cues.blank(text)
     return bool(vocabulary.negations.find(text) or vocabulary.cancellations.find(text))

@@ -12,6 +12,8 @@ from minuta.nlp.assistant.types import Action, ActionType
 from minuta.nlp.assistant.vocabulary.types import Vocabulary
 from minuta.nlp.dates.durations import find_duration
 from minuta.nlp.dates.schedule import merge_matches
+from minuta.nlp.dates.times import apply_day_period
+from minuta.nlp.dates.types import DateMatch
 
 # A comma before a number continues an address: "Rua Augusta, 120".
 CLAUSE_END = re.compile(r"[\n;!?]|,(?! \d)|(?<=\w{4})\.\s|$")
@@ -38,7 +40,7 @@ def parse_meeting(request: Request) -> Action:
 
 def _extract_start(action: Action, request: Request) -> str:
     now = request.context.reference_time
-    schedule = merge_matches(request.dates, now)
+    schedule = merge_matches(_apply_meal_period(request), now)
     action.is_recurrence_ignored = schedule.is_recurring
     if schedule.date and schedule.time:
         starts_at = datetime.combine(schedule.date, schedule.time, now.tzinfo)
@@ -50,6 +52,16 @@ def _extract_start(action: Action, request: Request) -> str:
         action.requested_date = schedule.date
     used_dates = [match for match in request.dates if match.date in {None, schedule.date}]
     return blank_dates(request.text, used_dates)
+
+
+def _apply_meal_period(request: Request) -> list[DateMatch]:
+    """Return the dates, with "dinner at 7" at 19:00. A "call about the dinner" is not a meal."""
+    meeting = request.vocabulary.meeting
+    noun = meeting.nouns.find(request.unquoted_text)
+    for day_period, meals in meeting.meals.items():
+        if noun and meals.match(request.unquoted_text, noun.start()):
+            return [apply_day_period(match, day_period) for match in request.dates]
+    return request.dates
 
 
 def _extract_duration(action: Action, request: Request, text: str) -> str:

@@ -151,9 +151,10 @@ def _is_contact_reference(text: str, mention: Mention, vocabulary: Vocabulary) -
     if find_proper_name_end(text, mention.end) > mention.end:
         return False
     is_name = is_capitalized(text, mention.start)
-    if any(split_words(contact.name)[0] == word for contact in mention.records):
-        return is_name or word not in vocabulary.ambiguous_given_names
     preceding_text = text[: mention.start]
+    if any(split_words(contact.name)[0] == word for contact in mention.records):
+        is_person = is_name or bool(vocabulary.person_markers.match_end(preceding_text))
+        return is_person or word not in vocabulary.ambiguous_given_names
     previous_word = re.search(r"\b\w+ $", preceding_text)
     has_given_name = previous_word and is_capitalized(text, previous_word.start())
     return bool(vocabulary.honorifics.match_end(preceding_text)) or (is_name and not has_given_name)

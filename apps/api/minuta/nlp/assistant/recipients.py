@@ -13,6 +13,8 @@ from minuta.nlp.assistant.phrases import skip_separators
 from minuta.nlp.assistant.request import ADDRESS, Request
 from minuta.nlp.text import fold_text
 
+POSSESSION = re.compile(r"['’]s (\w+)", re.IGNORECASE)
+
 
 class RecipientReader:
     """Returns recipients as mentions. An address or an unknown name is one without records."""
@@ -56,8 +58,18 @@ class RecipientReader:
     def _read_recipient(self, start: int, is_unknown_name_allowed: bool) -> Mention | None:
         start = skip_separators(self._text, self._vocabulary.honorifics.skip(self._text, start))
         if recipient := self._read_address(start) or self._read_contact(start):
-            return recipient
+            return self._apply_possession(recipient)
         return self._read_unknown_name(start) if is_unknown_name_allowed else None
+
+    def _apply_possession(self, recipient: Mention) -> Mention:
+        """Read "Ana's assistant" as an unknown name, and "Ana's e-mail" as Ana."""
+        possession = POSSESSION.match(self._text, recipient.end)
+        if possession is None:
+            return recipient
+        start, end = recipient.start, possession.end()
+        if self._email.fillers.match(possession[1]):
+            return replace(recipient, end=end)
+        return Mention(start, end, self._text[start:end], [])
 
     def _read_address(self, start: int) -> Mention | None:
         if match := ADDRESS.match(self._text, start):
@@ -82,6 +94,10 @@ class RecipientReader:
         if word is None or self._is_list_end(start) or self._is_function_word(word[0]):
             return None
         end = max(find_proper_name_end(self._text, word.end()), self._find_surname_end(word.end()))
+        # "O chefe do Rui" is one recipient.
+        affiliation = self._vocabulary.affiliations.match(self._text, end)
+        if affiliation and (contact := self._contact_by_start.get(affiliation.end() + 1)):
+            end = contact.end
         return Mention(start, end, self._text[start:end], [])
 
     def _find_surname_end(self, start: int) -> int:

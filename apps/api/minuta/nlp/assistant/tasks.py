@@ -1,6 +1,7 @@
 """Reads the fields of a task."""
 
-from datetime import datetime
+import re
+from datetime import datetime, timedelta
 
 from minuta.nlp.assistant.names import Mention, split_words
 from minuta.nlp.assistant.phrases import blank_span
@@ -10,6 +11,9 @@ from minuta.nlp.assistant.titles import build_title
 from minuta.nlp.assistant.types import Action, ActionType
 from minuta.nlp.assistant.vocabulary.types import Vocabulary
 from minuta.nlp.dates.schedule import merge_matches
+from minuta.nlp.dates.types import DateMatch
+
+POSSESSIVE_SUFFIX = re.compile(r"['’]s\b", re.IGNORECASE)
 
 
 def parse_task(request: Request) -> Action:
@@ -37,7 +41,10 @@ def _extract_due_date(action: Action, request: Request) -> str:
         for match in request.dates
         if match.is_deadline or match.date is None or match.date >= now.date()
     ]
-    schedule = merge_matches(dates, now)
+    # Without a day, the numbers of "renumber the slides from 1 to 7" are not hours.
+    if all(match.end_time and match.is_hour_ambiguous and not match.date for match in dates):
+        dates = []
+    schedule = merge_matches(dates or _find_event_dates(request), now)
     action.is_recurrence_ignored = schedule.is_recurring
     if schedule.date and schedule.time:
         action.fields["due_at"] = datetime.combine(schedule.date, schedule.time, now.tzinfo)
@@ -45,6 +52,13 @@ def _extract_due_date(action: Action, request: Request) -> str:
         action.fields["due_date"] = schedule.date
     used_dates = [match for match in dates if match.date in {None, schedule.date}]
     return blank_dates(request.text, used_dates)
+
+
+def _find_event_dates(request: Request) -> list[DateMatch]:
+    """Find "for tomorrow's demo" and "before Friday's demo". "Friday's notes" can be past."""
+    tomorrow = request.context.reference_time.date() + timedelta(days=1)
+    dates = Request(POSSESSIVE_SUFFIX.sub("", request.text), request.context).dates
+    return [match for match in dates if match.is_deadline or match.date == tomorrow]
 
 
 def _extract_priority(action: Action, request: Request) -> str:
@@ -67,16 +81,20 @@ def _blank_instruction(text: str, vocabulary: Vocabulary) -> str:
         text = blank_span(text, *cue.span())
     title_start = vocabulary.preambles.skip(text)
     if task.containers.find(text):
+        text = task.containers.blank(text)
         title_start = vocabulary.creation_verbs.skip(text, title_start)
-    return task.containers.blank(blank_span(text, 0, title_start))
+    return blank_span(text, 0, title_start)
 
 
 def _extract_contacts(
     action: Action, text: str, mentions: list[Mention], vocabulary: Vocabulary
 ) -> str:
+    markers = vocabulary.task.assignments
+    if verb := vocabulary.task.assignment_verbs.match(text):
+        text = blank_span(text, *verb.span())
+        markers = vocabulary.email.recipient_markers
     for mention in mentions:
-        preceding_text = text[: mention.start]
-        assignment = vocabulary.task.assignments.match_end(preceding_text)
+        assignment = markers.match_end(text[: mention.start])
         if assignment and not text.startswith(("'", "’"), mention.end):
             set_reference(action, "assignee_contact_id", [mention])
             set_reference(action, "contact_id", [item for item in mentions if item is not mention])

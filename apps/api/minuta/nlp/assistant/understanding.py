@@ -1,9 +1,11 @@
 """Turns a message into actions: language, requests, the action of each, and its fields."""
 
 import unicodedata
+from collections.abc import Mapping
 from dataclasses import replace
 
-from minuta.nlp.assistant.classifier import Intent, predict_intent
+from minuta.languages import Language
+from minuta.nlp.assistant.classifier import Intent, Weights, load_weights, predict_intent
 from minuta.nlp.assistant.deals import parse_deal_update
 from minuta.nlp.assistant.emails import parse_email
 from minuta.nlp.assistant.intents import find_cued_action, is_doubtful, is_unsupported
@@ -22,27 +24,35 @@ PARSERS = {
 }
 
 
-def understand_message(text: str, context: MessageContext) -> list[Action]:
-    """Return one action per request in text, which can be in any of the three languages."""
+def understand_message(
+    text: str,
+    context: MessageContext,
+    weights_by_language: Mapping[Language, Weights] | None = None,
+) -> list[Action]:
+    """Return one action per request in text, which can be in any of the three languages.
+
+    weights_by_language replaces the classifier's committed weights, for cross-validation.
+    """
     text = unicodedata.normalize("NFC", text)
     message = Request(text, replace(context, language=detect_language(text, context)))
+    weights = (weights_by_language or load_weights())[message.context.language]
     return [
         PARSERS[action_type](request)
         for request in split_requests(message)
-        if (action_type := _detect_action_type(request))
+        if (action_type := _detect_action_type(request, weights))
     ]
 
 
-def _detect_action_type(request: Request) -> ActionType | None:
+def _detect_action_type(request: Request, weights: Weights) -> ActionType | None:
     if is_unsupported(request):
         return None
-    return find_cued_action(request) or _predict_action_type(request)
+    return find_cued_action(request) or _predict_action_type(request, weights)
 
 
-def _predict_action_type(request: Request) -> ActionType | None:
+def _predict_action_type(request: Request, weights: Weights) -> ActionType | None:
     if is_doubtful(request):
         return None
-    intent = predict_intent(request.text, request.context.language)
+    intent = predict_intent(request.text, weights)
     if intent is Intent.SCHEDULE:
         is_meeting = request.vocabulary.meeting.nouns.find(request.text)
         return ActionType.CREATE_MEETING if is_meeting else ActionType.CREATE_TASK

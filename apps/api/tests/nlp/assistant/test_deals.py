@@ -23,6 +23,12 @@ from tests.support.assistant import ALDER_RENEWAL, LEAD_SCORING, list_candidate_
         ("atualiza o negócio Alder para R$ 1,5 mi", {"value": "1500000.00", "currency": "BRL"}),
         ("Marca el trato de Alder como perdido", {"stage": "lost"}),
         ("cambia el cierre de alder al 30 de marzo", {"expected_close": date(2027, 3, 30)}),
+        ("the Alder deal should close in March", {"expected_close": date(2027, 3, 31)}),
+        ("a Alder deve fechar no segundo trimestre", {"expected_close": date(2027, 6, 30)}),
+        ("update the Alder deal, the close may slip", {}),
+        ("we closed Alder in December", {"stage": "won"}),
+        ("set Alder to €30k no sorry 35k", {"value": "35000.00", "currency": "EUR"}),
+        ("passa a Alder a proposta", {"stage": "proposal"}),
     ],
 )
 def test_only_the_stated_fields_change(text, expected_changes):
@@ -35,6 +41,8 @@ def test_only_the_stated_fields_change(text, expected_changes):
         "Increase the Alder deal by 10k",
         "aumenta o negócio Alder em 10 mil",
         "sube el trato de Alder en 10 mil",
+        "add 5k to the Alder deal",
+        "sumale 5 mil al negocio de Alder",
     ],
 )
 def test_relative_amount_is_not_taken_as_the_value(text):

@@ -18,6 +18,8 @@ from tests.support.assistant import ANA_SILVA, ANA_TORRES, JOAO, RUI, parse_acti
             [RUI.email, ANA_TORRES.email],
         ),
         ("envia un email a rui y a joao diciendo hola", [RUI.email, JOAO.email]),
+        ("manda correo a rui con copia a joao diciendo hola", [RUI.email, JOAO.email]),
+        ("reply to Rui's email saying yes", [RUI.email]),
         ("send an email", []),
     ],
 )
@@ -33,6 +35,8 @@ def test_recipients_come_from_addresses_and_contacts(text, expected_recipients):
         ("email rui lopes saying hello", ["rui lopes"]),
         ("email bill saying hello", ["Bill Park"]),
         ("email my boss that I'm sick", ["my boss"]),
+        ("email rui's assistant saying hello", ["rui's assistant"]),
+        ("manda email pro chefe do rui dizendo oi", ["chefe do rui"]),
     ],
 )
 def test_recipient_without_a_known_address_stays_a_name(text, expected_recipients):
@@ -52,7 +56,7 @@ def test_ambiguous_recipient_offers_each_address():
         ("Email Rui, subject: Thank you, body: See you at 10.", "Thank you", "See you at 10."),
         ('Email Rui with the subject "Plan B" saying "Call me"', "Plan B", "Call me"),
         ("Email Rui saying Call me with the subject Plan B", "Plan B", "Call me"),
-        ("email rui about the fee saying we can do 10% off", "The fee", "we can do 10% off"),
+        ("email rui about the fee saying we can do 10% off", "The fee", "We can do 10% off"),
         (
             "Email Rui: Message received. More soon.",
             "Message received",
@@ -62,12 +66,14 @@ def test_ambiguous_recipient_offers_each_address():
         ("Send Rui a thank you email", "Thank you", ""),
         ("Email Rui thanking him for the call", "Thanking him for the call", ""),
         ("manda email pro Rui assunto Reunião corpo Pode ser?", "Reunião", "Pode ser?"),
-        ("avisa o rui que vou me atrasar", "Vou me atrasar", "vou me atrasar"),
+        ("avisa o rui que vou me atrasar", "Vou me atrasar", "Vou me atrasar"),
         (
             "Envíale un correo a Rui sobre la demo diciendo que llego tarde",
             "La demo",
-            "llego tarde",
+            "Llego tarde",
         ),
+        ("correo a Rui asunto Pedido mensaje faltan diez cajas", "Pedido", "Faltan diez cajas"),
+        ("email rui asking if he can come", "Asking if he can come", ""),
     ],
 )
 def test_subject_and_body_keep_the_wording(text, expected_subject, expected_body):

@@ -2,7 +2,7 @@ from datetime import date, datetime
 
 import pytest
 
-from tests.support.assistant import JOAO, LISBON, RUI, parse_action
+from tests.support.assistant import BILL, JOAO, LISBON, RUI, parse_action
 
 
 @pytest.mark.parametrize(
@@ -76,6 +76,24 @@ def test_link_becomes_the_call_url(link):
 )
 def test_location_is_a_proper_name_or_a_kind_of_place(text, expected_location):
     assert parse_action(text).fields.get("location") == expected_location
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_hour"),
+    [
+        ("dinner with Rui tuesday at 7", 19),
+        ("breakfast with Rui tuesday at 6", 6),
+        ("jantar com o Rui quinta às 8", 20),
+        ("cena con Rui el jueves a las 9", 21),
+        ("book a call about the dinner tuesday at 9", 9),
+    ],
+)
+def test_meal_decides_an_ambiguous_hour(text, expected_hour):
+    assert parse_action(text).fields["starts_at"].hour == expected_hour
+
+
+def test_ordinary_word_is_a_name_after_a_person_marker():
+    assert parse_action("book 45 min with bill at 2pm").fields["contact_ids"] == [str(BILL.id)]
 
 
 def test_every_named_contact_is_linked():

@@ -33,6 +33,13 @@ from tests.support.assistant import LISBON, RUI, parse_action
         ("adiciona uma tarefa urgente pra amanhã: fechar o orçamento", "Fechar o orçamento"),
         ("Recuérdame que tengo que llamar al proveedor pasado mañana", "Llamar al proveedor"),
         ("que no se me olvide pagar el IVA", "Pagar el IVA"),
+        ("remind me first thing friday to chase the PO", "Chase the PO"),
+        ("todo send the invoice by friday", "Send the invoice"),
+        ("urgent: fix the pricing sheet", "Fix the pricing sheet"),
+        ("assign the budget review to Rui, due Thursday", "Budget review"),
+        ("remind me to number the slides from one to seven", "Number the slides from one to seven"),
+        ("adiciona à lista de tarefas levantar a encomenda", "Levantar a encomenda"),
+        ("diz-me logo à tarde para regar as plantas", "Regar as plantas"),
     ],
 )
 def test_title_keeps_only_the_words_of_the_task(text, expected_title):
@@ -65,6 +72,18 @@ def test_separate_day_and_time_set_one_local_due_time():
     assert action.fields["due_at"] == datetime(2027, 1, 12, 15, tzinfo=LISBON)
 
 
+@pytest.mark.parametrize(
+    ("title", "expected_date"),
+    [
+        ("prepare for tomorrow's demo", date(2027, 1, 12)),
+        ("print the slides before Friday's demo", date(2027, 1, 15)),
+        ("file Friday's notes", None),
+    ],
+)
+def test_possessive_day_is_due_only_if_it_is_upcoming(title, expected_date):
+    assert parse_action(f"remind me to {title}").fields["due_date"] == expected_date
+
+
 def test_past_date_is_not_a_due_date():
     assert parse_action("remind me to file the receipts from yesterday").fields["due_date"] is None
 
@@ -88,6 +107,8 @@ def test_repetition_is_flagged_as_ignored(text):
         "create a task to check the invoice and assign it to Rui",
         "cria uma tarefa para o Rui conferir a fatura",
         "crea una tarea para revisar la factura y asígnala a Rui",
+        "assign the budget review to Rui",
+        "atribui ao Rui a tarefa de rever as contas",
     ],
 )
 def test_assignment_sets_the_responsible_contact(text):

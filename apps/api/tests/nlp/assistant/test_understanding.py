@@ -63,6 +63,10 @@ def test_request_gets_its_action_in_any_spelling(text, expected_type, transform)
         "¿Qué reuniones tengo mañana?",
         "no envíes el correo a Rui",
         "borra la reunión de mañana",
+        "nao e preciso marcar reuniao",
+        "Alder lost their CFO last week",
+        "a Alder perdeu a fatura",
+        "tenho uma reunião amanhã?",
     ],
 )
 def test_other_utterance_gets_no_action(text):
@@ -96,7 +100,7 @@ def test_request_without_a_cue_is_classified():
 
 
 def test_body_can_be_in_another_language_than_the_instruction():
-    body = "olá, o contrato está pronto para a assinatura"
+    body = "Olá, o contrato está pronto para a assinatura"
 
     assert parse_action(f"Email Rui saying {body}").fields["body"] == body
 

@@ -6,10 +6,11 @@ from minuta.nlp.assistant.vocabulary.types import (
     TaskVocabulary,
     Vocabulary,
 )
+from minuta.nlp.dates.types import DayPeriod
 
 CREATE = (
     "(create|add( in)?|make|set( ?up)?|put( in)?|schedule|book|arrange|organi[sz]e|plan|log"
-    "|place|include|pencil in|block( out| off)?)"
+    "|place|include|pencil in|pop|block( out| off)?)"
 )
 ARTICLE = "(an?|the|another|one more|my|two|some)"
 TASK_ADJECTIVE = "(new|quick|urgent|important|follow ?up|recurring|(high|low|top) priority)"
@@ -17,7 +18,12 @@ TASK = "(task|to ?do( item)?|reminder|notification|alert|action item)"
 MEETING = (
     "(meeting|call|appointment|event|lunch|dinner|breakfast|coffee|demo|interview|catch ?up|sync"
     "|stand ?up|kick ?off|workshop|session|one on one|1:1|check in|visit|chat|conference"
-    "|training|presentation|webinar)"
+    "|training|presentation|webinar|zoom(?= with)|brunch|drinks|huddle|retro)"
+)
+TASK_VERB = (
+    "(call|phone|ring|review|prepare|send|finish|complete|submit|sign|pay|buy|renew|draft|write"
+    "|follow ?up|chase|print|file|fix|confirm|approve|invoice|contact|pick up|deliver|ask"
+    "|check|update|share|go over|ping|prep|finali[sz]e|get back to|reach out to|circle back)"
 )
 SEND = "(send|forward|write|draft|compose|shoot|drop|fire off)"
 EMAIL = "(e ?mail|mail|message|reply|response)"
@@ -31,6 +37,8 @@ TASK_VOCABULARY = TaskVocabulary(
         rf"({CREATE}|give|send|need|want)( me)?( {ARTICLE})?( {TASK_ADJECTIVE})* {TASK}s?",
         rf"^\s*((an?|another) )?({TASK_ADJECTIVE} )*(?!todo ){TASK}",
         r"^\s*another( one)?(?= to )",
+        rf"^\s*todo(?= {TASK_VERB} )",
+        "be reminded",
         r"remind (me|us)(?! (what|who|where|which|how)\b)",
         "(make|take|add|leave) a note",
         "note to self",
@@ -42,29 +50,26 @@ TASK_VOCABULARY = TaskVocabulary(
         "tell me( later)?(?= to )",
     ),
     obligations=Phrases("((i|we)( still)? )?(need to|have to|must|gotta)", "i('ve got to| should)"),
-    verbs=Phrases(
-        "call|phone|ring|review|prepare|send|finish|complete|submit|sign|pay|buy|renew|draft|write",
-        "follow ?up|chase|print|file|fix|confirm|approve|invoice|contact|pick up|deliver|ask",
-        "check|update|share|go over",
-    ),
+    verbs=Phrases(TASK_VERB),
     containers=Phrases(
         "(to|on|in|onto) (my|the) (tasks|reminders|(task|to ?do|reminders?) list|to ?dos?)",
         f"as an? {TASK}",
     ),
     title_connectors=Phrases(
         "for me|to remind me|reminding me|so (that )?i|please|saying|to|that|about|of|for",
-        "(i|we) (need to|have to|must|should)",
+        "(i|we) (need to|have to|must|should)|(the|a) task",
     ),
     assignments=Phrases("(and )?(assign(ed)?|delegated?)( it| this)? to", r"^\s*for"),
+    assignment_verbs=Phrases("(assign|delegate)( the| an?)?( task)?"),
     priorities={
         "low": Phrases(
-            f"({IT_IS} )?(low(est)? priority|priority:?( is| to)? low)",
+            f"({IT_IS} )?(low(est)? prio(rity)?|priority:?( is| to)? low)",
             f"({IT_IS} )?(not|non|it isn't)( very| that)? (urgent|important)",
             "(there's )?no (rush|hurry)|when(ever)? i (can|have time)",
         ),
         "normal": Phrases(f"({IT_IS} )?((normal|medium) priority|priority:? (normal|medium))"),
         "high": Phrases(
-            f"({IT_IS} )?((high(est)?|top) priority|priority:?( is| to)? high)",
+            f"({IT_IS} )?((high(est)?|top) prio(rity)?|priority:?( is| to)? high)",
             f"({IT_IS} )?((very|really|super) )?urgent(ly)?",
             rf"({IT_IS} )?((very|really) )?(important|critical)(?=\s*($|[,.:!])| {TASK})",
             "asap|as soon as possible",
@@ -79,7 +84,8 @@ MEETING_VOCABULARY = MeetingVocabulary(
         f"(i|we)( have| need| want|'d like) an?( {ANY_WORD})? {MEETING}",
         f"invite( {ANY_WORD}){{1,6}} (to|for) an?( {ANY_WORD})? {MEETING}",
         f"(book|block|set up)( {ANY_WORD}){{0,3}} (review|slot|time)",
-        f"(book|block|get|find)( {ANY_WORD}){{1,4}} (minutes|hours?) with",
+        f"(book|get|find|grab)( {ANY_WORD}){{1,4}} (minutes|mins?|hours?) with",
+        f"block( {ANY_WORD}){{1,4}} (minutes|mins?|hours?)|block( out| off)? for",
         "schedule(?! for)|meet",
     ),
     verbless_cues=Phrases(
@@ -88,6 +94,7 @@ MEETING_VOCABULARY = MeetingVocabulary(
     nouns=Phrases(f"{MEETING}s?|calendar"),
     noun_phrases=Phrases(rf"(an? )?((?!(the|my|next)\b){ANY_WORD} )?{MEETING}"),
     containers=Phrases("(to|on|in|into|onto)( my| the| our)? (calendar|schedule|diary)"),
+    meals={DayPeriod.MORNING: Phrases("breakfast"), DayPeriod.EVENING: Phrases("dinner|drinks")},
     link_markers=Phrases("(the )?((call|meeting|video) )?(link|url)( is)?|at|on|via|using|with"),
     location_markers=Phrases("(with )?(the )?(location|venue)( is)?"),
     location_prepositions=Phrases("(at|in)( the)?", r"(on|via|over)(?= (zoom|teams|google meet))"),
@@ -117,20 +124,23 @@ EMAIL_VOCABULARY = EmailVocabulary(
         f"a ({EMAIL_ADJECTIVE} )?(note|line)|know|(right )?now",
     ),
     recipient_markers=Phrases("to|for"),
-    recipient_separators=Phrases("and( to)?"),
+    recipient_separators=Phrases("(and )?(cc|copy(ing)?)( in)?|and( to)?"),
     possessives=Phrases("my|our|the"),
     subject_markers=Phrases("((with|and) )?((the|a) )?subject( line)?( is| of)?|(en)?titled"),
     trailing_subject_markers=Phrases("with (the )?subject( line)?|subject(?=:)"),
     topic_markers=Phrases("(asking )?about|regarding|concerning|re|asking for|to"),
-    purposes=Phrases(rf"\w+ing {PRONOUN}", "wishing|confirming|apologi[sz]ing|requesting"),
+    purposes=Phrases(
+        rf"\w+ing {PRONOUN}", "wishing|confirming|apologi[sz]ing|requesting|asking (if|whether)"
+    ),
     body_markers=Phrases(
         "((with|and) )?((the|a) )?body( is| saying)?",
         "(with|and) (the )?(message|text)( is)?|(message|text|this|the following)(?=:)",
         "(saying|(and|to) say|(that|which) says)( that)?",
         f"(telling|(and|to) tell) {PRONOUN}( that)?",
         f"(letting|(and|to) let) {PRONOUN} know( that)?",
-        rf"(asking|(and|to) ask)(?! (about|for)\b)( {PRONOUN})?( to)?",
+        rf"(asking(?! (if|whether) )|(and|to) ask)(?! (about|for)\b)( {PRONOUN})?( to)?",
     ),
+    body_labels=Phrases(r"(?<!the\s)(?<!your\s)message(?= (?!(of|from|for|to) )\w+ \w)"),
     clause_markers=Phrases("that"),
     spoken_at_sign="at",
     spoken_dot="dot",
@@ -146,7 +156,7 @@ DEAL_VOCABULARY = DealVocabulary(
     date_markers=Phrases("to|until"),
     doubts=Phrases("if|maybe|might|could|hope|almost|nearly"),
     outcomes={
-        "lost": Phrases("lost|fell through"),
+        "lost": Phrases("lost|fell through|is dead"),
         "won": Phrases("won|we( just| have)? (closed|signed)"),
         "qualified": Phrases("qualified|qualify"),
     },
@@ -154,9 +164,13 @@ DEAL_VOCABULARY = DealVocabulary(
         "lead": Phrases("(an? |the )?lead"),
         "proposal": Phrases("proposal|the proposal stage"),
     },
+    other_objects=Phrases(r"(the|their|its|my|our|an?) (?!deal|opportunity|contract|bid)\w+"),
     value_markers=Phrases("valued?|worth|amount|price|for"),
-    relative_changes=Phrases("(raise|increase|bump|lower|reduce|decrease|up|down) (.* )?by"),
-    close_markers=Phrases("close[sd]?|closing|push|postpone"),
+    relative_changes=Phrases(
+        "(raise|increase|bump|lower|reduce|decrease|up|down) (.* )?by",
+        "add( another)?|take|knock|subtract",
+    ),
+    close_markers=Phrases("close[sd]?|closing|push|postpone|slip(s|ped)"),
 )
 
 ENGLISH = Vocabulary(
@@ -173,6 +187,9 @@ ENGLISH = Vocabulary(
     ambiguous_given_names=build_word_set(
         "will bill mark may june april grant chase sue rob pat rose art max hope page drew jack"
     ),
+    person_markers=Phrases(
+        rf"with( {ANY_WORD} and)?|ask|tell|meet|ping", r"(?<!the\s)(?<!our\s)(call|e ?mail|invite)"
+    ),
     honorifics=Phrases("mr|mrs|ms|miss|dr|prof"),
     affiliations=Phrases("from|at|of"),
     project_nouns=Phrases("project"),
@@ -181,7 +198,9 @@ ENGLISH = Vocabulary(
         "please|pls|kindly|hey|hi|hello|ok(ay)?|so|oh|um|yes|just|also|now|then|and|minuta",
         "(urgent|important)(?=:)|good (morning|afternoon|evening)",
         "(can|could|would|will) (you|we)|go ahead and|let's|help me( to)?|make sure to",
+        f"open( my| the)? (calendar|e ?mail)(?= (and|{CREATE}|{SEND}) )",
         "(i|we)('d like| would like| want| need| have)( you)? to|i (should|must)|(need|have) to",
+        "(i )?gotta",
     ),
     closings=Phrases(
         "please|pls|for me|remind me", f"{AFTER_PUNCTUATION}(thanks|thank you|will you|ok(ay)?)"
@@ -212,7 +231,7 @@ ENGLISH = Vocabulary(
     ),
     creation_verbs=Phrases(
         f"({CREATE}|(i|we)( have| need| want|'d like))( me| us)?( {ARTICLE})?( new)?",
-        "an?|another|new",
+        "an?|another|new|for",
     ),
     title_markers=Phrases("(en)?titled|called|named|(and )?(call|name) it|with the (title|name)"),
     dangling_words=Phrases("and|but|with|at|by|due|starting|lasting|because|since|it's|it is"),

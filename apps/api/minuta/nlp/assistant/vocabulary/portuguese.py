@@ -8,44 +8,51 @@ from minuta.nlp.assistant.vocabulary.types import (
     TaskVocabulary,
     Vocabulary,
 )
+from minuta.nlp.dates.types import DayPeriod
 
 CREATE = (
     "((cri|adicion|agend|program|anot|acrescent|configur|organiz|combin|reserv|registr?|bot)(ar?|e)"
-    "|(mar|colo)(car?|que)|defin(ir|e|a)|inclu(ir|i|a)|inser(ir|e)|insira|faz(er)?|faça|põe|ponha)"
+    "|(mar|colo)(car?|que)|defin(ir|e|a)|inclu(ir|i|a)|inser(ir|e)|insira|faz(er)?|faça|põe|ponha"
+    "|assinal(ar?|e)|bloque(ar|ia|ie))"
 )
 ARTICLE = "(uma?|[oa]|outr[oa]|mais uma?)"
 TO = "((para|pra)( [oa]s?)?|pro|aos?|à)"
 TASK = "(tarefa|lembrete|notificação|alerta|pendência|to ?do(?=:))"
 MEETING = (
     "(reunião|(vídeo ?)?chamada|call|ligação|compromisso|consulta|evento|almoço|jantar|café|demo"
-    "|demonstração|entrevista|encontro|conversa|visita|sessão|workshop|alinhamento|kick ?off)"
+    "|demonstração|entrevista|encontro|conversa|visita|sessão|workshop|alinhamento|kick ?off"
+    "|ponto de situação|videoconferência|papo|treinamento|formação|daily|brunch|happy hour)"
 )
-REMIND = "(re)?lembr(ar?|es?)"
+REMIND = "((re)?lembr|record)(ar?|es?)"
 ALERT = "((avis|alert)(ar?|e)|notifi(car?|que))"
 SEND = "(((re)?envi|mand|dispar|encaminh)(ar?|e)|escrev(er?|a)|redig(ir|e)|redija|compor)"
 TELL = "(diz(er)?|diga|(avis|inform|pergunt)(a|e)|fala)"
+TELL_ME = "((diz(er)?|diga|informar?) me|me (diz|diga|fala))"
 REPLY = "respond(er?|a)"
 EMAIL = "(e ?mail|mail|correio( eletrónico)?|mensagem|resposta)"
 IT_IS = "((isso |isto )?é|com|como|de)"
 
 TASK_VOCABULARY = TaskVocabulary(
     cues=Phrases(
-        f"({CREATE}|{SEND} me|abr(ir|e|a)(?= uma)|preciso de|quero)( me)?"
+        f"({CREATE}|{SEND} me|d[áê] me|me d[áê]|abr(ir|e|a)(?= uma)|preciso de|quero)( me)?"
         f"( {ARTICLE})?( nov[oa])? {TASK}s?( nov[oa])?",
         rf"^\s*((uma?|outr[oa]) )?(nov[oa] )?{TASK}|^\s*outr[oa](?= (para|pra) \w+r\b)",
         rf"(me {REMIND}|{REMIND} ?me)(?! (o que|qual|quais|quem|onde)\b)",
-        "anot(ar?|e)( aí| que|(?=:| [a-z]+[aei]r ))",
+        "ser (lembrad|avisad|notificad)[oa]",
+        "(anot|apont)(ar?|e)( aí| que|(?=:| [a-z]+[aei]r ))",
     ),
     indirect_cues=Phrases(
         "não (me |se |te )?(deixes? |deixa |posso )?(me )?esque(cer?|ças?)",
         rf"{REMIND}(?! me\b)",
-        f"(me {ALERT}|{ALERT} me)(?! se )",
+        f"(me {ALERT}|{ALERT} me)(?! (se|quando houver) )",
+        f"{TELL_ME}( mais tarde)?(?= (para|pra) [a-z]*r )",
     ),
     obligations=Phrases("(eu )?(precis(o|amos)(?! de uma? )|(tenho|temos) (que|de))"),
     verbs=Phrases(
         "ligar|telefonar|revisar|rever|preparar|enviar|mandar|terminar|finalizar|entregar|assinar",
         "pagar|comprar|renovar|escrever|cobrar|imprimir|corrigir|confirmar|aprovar|contac?tar",
         "falar com|fazer|pedir|analisar|conferir|emitir|ac?tualizar",
+        "(pede|peça|liga|ligue|telefona) (para|pra|pro|ao)|retornar|faturar|acompanhar|validar",
     ),
     containers=Phrases(
         "(n?[oa]s?|aos|em) ((minhas?|meus) )?(lista de )?(tarefas|lembretes|afazeres|pendências)",
@@ -53,11 +60,12 @@ TASK_VOCABULARY = TaskVocabulary(
     ),
     title_connectors=Phrases(
         f"(para|pra) (mim|eu|me {REMIND}|{REMIND} me)|por favor|dizendo",
-        "(eu )?(preciso|tenho (que|de)|devo)|para|pra|de|d[oa]s?|que|sobre",
+        "(eu )?(preciso|tenho (que|de)|devo)|para|pra|de|d[oa]s?|que|sobre|(a|uma) tarefa",
     ),
     assignments=Phrases(
         f"(e )?(atribu(ir|i|a|íd[oa])|deleg(ar?|ue)) {TO}", "responsável(?=:)", rf"^\s*{TO}"
     ),
+    assignment_verbs=Phrases("(atribu(ir|i|a)|deleg(ar?|ue))( (a|uma) tarefa)?"),
     priorities={
         "low": Phrases(
             f"({IT_IS} )?(baixa prioridade|prioridade:? baixa)",
@@ -78,21 +86,27 @@ MEETING_VOCABULARY = MeetingVocabulary(
     cues=Phrases(
         f"{CREATE}( {ANY_WORD}){{0,4}}? {MEETING}",
         f"(quero|preciso de) uma? {MEETING} com",
+        f"bloque(ar|ia|ie)( {ANY_WORD}){{0,2}} (horas?|agenda)",
         f"convid(ar?|e)( {ANY_WORD}){{1,7}} {TO} uma? {MEETING}",
-        "agend(ar|e)|(me (reunir|encontrar)|(reunir|encontrar)( me)?) com",
+        "agend(ar|e)|(me (reunir|encontrar)|(reunir|encontrar)( me)?|(vou )?(almoçar|jantar)) com",
     ),
     verbless_cues=Phrases(
-        f"((uma?|outr[oa]) )?{MEETING}( {ANY_WORD}){{0,3}} com", f"(nov|outr)[oa] {MEETING}"
+        f"((uma?|outr[oa]) )?{MEETING}( {ANY_WORD}){{0,3}} com",
+        f"((nov|outr)[oa]|(tenho|temos) uma?) {MEETING}",
     ),
     nouns=Phrases(f"{MEETING}s?|reuniões|calendário|agenda"),
     noun_phrases=Phrases(f"(uma? )?{MEETING}"),
     containers=Phrases("(n[oa]|ao|à|em|para [oa]) ((meu|minha) )?(calendário|agenda)"),
+    meals={
+        DayPeriod.MORNING: Phrases("café da manhã"),
+        DayPeriod.EVENING: Phrases("jantar|happy hour"),
+    },
     link_markers=Phrases("(o )?(link|url)( da (chamada|reunião))?( é)?|em|no|pelo|via|com"),
     location_markers=Phrases("(no |o )?local( é)?"),
-    location_prepositions=Phrases("n[oa]|em", "(pelo|por|via)(?= (zoom|teams|google meet))"),
+    location_prepositions=Phrases("n[oa]s?|em", "(pelo|por|via)(?= (zoom|teams|google meet))"),
     location_nouns=Phrases(
         "escritório|sala|sede|café|restaurante|hotel|auditório|prédio|andar|rua|avenida|armazém",
-        "aeroporto|casa|zoom|teams|google meet",
+        "aeroporto|instalações|fábrica|loja|casa|zoom|teams|google meet",
     ),
     location_terminators=Phrases("com|sobre|para|pra|e|chamad[oa]"),
 )
@@ -102,7 +116,7 @@ EMAIL_VOCABULARY = EmailVocabulary(
         rf"{SEND}(?! me\b)( {ANY_WORD}){{0,5}}? {EMAIL}",
         f"(cri(ar?|e)|prepar(ar?|e)|faz(er)?|faça|nov[oa])( {ARTICLE})?( nov[oa])? {EMAIL}",
         f"{SEND}( {ANY_WORD}){{0,6}}? {ANY_WORD}@{ANY_WORD}",
-        f"(e ?mail|escrev(er?|a)) (para|pra|pro|ao)|{REPLY}",
+        f"(e ?mail|escrev(er?|a)) (para|pra|pro|ao)|e ?mail (à|meu|minha)|{REPLY}",
         f"({TELL}|avisar|escrev(er?|a)) ({TO}|o)( {ANY_WORD}){{1,5}}? (que|se|dizendo|a dizer)",
     ),
     channels=Phrases("(por|via) (e ?mail|correio eletrónico)"),
@@ -114,7 +128,7 @@ EMAIL_VOCABULARY = EmailVocabulary(
         f"ao (último )?{EMAIL} d[eoa]|agora",
     ),
     recipient_markers=Phrases(TO),
-    recipient_separators=Phrases(f"e( {TO}| o)?"),
+    recipient_separators=Phrases(f"(e|cc|com (cópia|conhecimento)|copiando)( {TO}| o)?"),
     possessives=Phrases("meus?|minhas?|noss[oa]s?"),
     subject_markers=Phrases("((com|e) )?(o )?(assunto|título)( é)?"),
     trailing_subject_markers=Phrases("com (o )?assunto|assunto(?=:)"),
@@ -124,15 +138,16 @@ EMAIL_VOCABULARY = EmailVocabulary(
     ),
     purposes=Phrases(
         "(agradec|confirm|convid|desej|lembr)[ae]ndo",
-        "a (agradecer|confirmar|convidar|desejar|lembrar)",
+        "a (agradecer|confirmar|convidar|desejar|lembrar)|(perguntando|a perguntar) se",
     ),
     body_markers=Phrases(
         "((com|e) )?(n?o )?corpo( é)?",
         "(com|e) ([oa] )?(mensagem|texto)|(mensagem|texto|o seguinte)(?=:)",
         "(dizendo|avisando|informando|falando(?! sobre)|que diga)( lhe)?( que)?",
         "((a|para) (dizer|avisar|informar)|e (diz|diga|avis[ae]|fal[ae]))( lhe)?( que)?",
-        "(perguntando|a perguntar)(?! sobre)( lhe)?",
+        "(perguntando|a perguntar)(?! (sobre|se) )( lhe)?",
     ),
+    body_labels=Phrases(r"(?<!\b[ao]\s)(?<!sua\s)(mensagem|texto)(?= (?!d[eoa] )\w+ \w)"),
     clause_markers=Phrases("(de )?que"),
     spoken_at_sign="arroba",
     spoken_dot="ponto",
@@ -144,17 +159,25 @@ DEAL_VOCABULARY = DealVocabulary(
         "(mud|alter|ac?tualiz|pass|fech|ajust|adi|aument|baix)(ar?|e)|mov(er?|a)|põe|ponha",
         "(mar|colo|qualifi)(car?|que)|avan(çar?|ce)|defin(ir|e|a)|reduz(ir|a)?|sobe|subir",
     ),
-    target_markers=Phrases("para|pra|como|em|passa a|é|(fase|etapa|estágio)( de)?"),
+    target_markers=Phrases(
+        # Only the second "a" of "passa a Alder a proposta" is a preposition.
+        r"pass(ar?|e) [\w\s]{1,80}\ba(?=\s*$)",
+        "para|pra|como|em|passa a|é|(fase|etapa|estágio)( de)?",
+    ),
     date_markers=Phrases("para|pra|até"),
     doubts=Phrases("se|talvez|espero|quase|tomara"),
     outcomes={
         "lost": Phrases("perdid[oa]|perdemos|perdi|perdeu"),
-        "won": Phrases("ganh[oa]|ganhamos|ganhei|ganhou|fechamos|fechei"),
+        "won": Phrases("ganh[oa]|ganhamos|ganhei|ganhou|fechamos|fechei|adjudicou|assinamos"),
         "qualified": Phrases("qualificad[oa]|qualificação|qualifi(car?|que)"),
     },
     stages={"lead": Phrases("lead|prospecção"), "proposal": Phrases("proposta")},
+    other_objects=Phrases(r"([oa]s?|uma?) (?!negócio|oportunidade|contrato|proposta)\w+"),
     value_markers=Phrases("valor|vale|montante|preço|por"),
-    relative_changes=Phrases(r"(aument|reduz|baix|sub|sob|diminu)\w+ (.* )?(em|mais)"),
+    relative_changes=Phrases(
+        r"(aument|reduz|baix|sub|sob|diminu)\w+ (.* )?(em|mais)",
+        "(som|acrescent|adicion|tir)(ar?|e)( mais)?",
+    ),
     close_markers=Phrases("fechamento|fecho|fechar?|previsão|previst[oa]|adi(ar?|e)"),
 )
 
@@ -169,7 +192,13 @@ PORTUGUESE = Vocabulary(
         plano relatório fatura pedido orçamento piloto lançamento implantação expansão suporte
         serviço serviços venda vendas equipe escritório cliente empresa grupo ltda lda anual fase"""
     ),
-    ambiguous_given_names=build_word_set("marco luz graça vitória domingo socorro flor mar"),
+    ambiguous_given_names=build_word_set(
+        "marco luz graça vitória domingo socorro flor mar rosa clara branca"
+    ),
+    person_markers=Phrases(
+        f"com( [oa])?( {ANY_WORD} e( [oa])?)?|ao|pr[oa]|para [oa]",
+        "(ligar|telefonar|cobrar|pedir|avisar|convidar|contac?tar) [oa]",
+    ),
     honorifics=Phrases("sra?|dra?|senhora?|dona|doutora?|eng|prof"),
     affiliations=Phrases("d[aoe]"),
     project_nouns=Phrases("projec?to"),
@@ -180,15 +209,17 @@ PORTUGUESE = Vocabulary(
         "(será que )?(você |tu )?(podes?|poderias?|podias?|consegues?)|vamos|dá (para|pra)",
         "(eu )?(quero|queria|gostaria|preciso|precisamos)(?! (de )?uma? )( de| que( você)?)?",
         "(eu )?(tenho|temos) (que|de)",
+        f"abr(ir|e|a)( [oa])?( meu| minha)? (calendário|agenda|e ?mail)(?= (e|{CREATE}|{SEND}) )",
     ),
     closings=Phrases(
         f"por (favor|gentileza)|se faz favor|(para|pra) mim|{REMIND} me|me {REMIND}",
         f"{AFTER_PUNCTUATION}(obrigad[oa]|valeu|ok)",
     ),
-    conjunctions=Phrases("e( depois| também| em seguida)?|depois|também|mas|em seguida"),
+    # Without accents, the verb of "não é preciso" is spelled like the conjunction.
+    conjunctions=Phrases(r"(?<!não\s)e( depois| também| em seguida)?|depois|também|mas|em seguida"),
     questions=Phrases(
         "o que|que|qual|quais|quando(?! eu )|onde|(com )?quem|como|quant[oa]s?|por ?que",
-        "a que horas|(diz(er)?|diga|informar?) me|me (diz|diga|fala)",
+        f"a que horas|{TELL_ME}",
         "há|existem?|(eu )?(tenho|tem) (algum|alguma|algo)|algum|alguma|(eu )?recebi|será|cadê",
         "abr(ir|e|a) .*(calendário|agenda)|(dá me|me d[áê]) [oa]s",
         "(me )?(mostr(ar?|e)|list(ar|e))|ler|lê|leia|ver|saber|procur(ar?|e)|verifi(car?|que)",
@@ -202,7 +233,7 @@ PORTUGUESE = Vocabulary(
     reports=Phrases("(envi|mand|agend|cri)(ei|ou)|marquei|marcou|(escrev|respond|receb)(i|eu)"),
     other_requests=Phrases(
         "(adicion|guard|salv)(ar?|e) .* (aos|nos|como|lista de) (meus |novo )?contac?tos?",
-        f"(me {ALERT}|{ALERT} me) se",
+        f"(me {ALERT}|{ALERT} me) (se|quando houver)",
         "remar(car?|que)|reagend(ar?|e)|renome(ar|ia|ie)",
         f"((adi|mud|alter|pass)(ar?|e)|mov(er?|a))( {ANY_WORD}){{0,2}} {MEETING}",
         f"mar(car?|que) .* como (feit|concluíd)[oa]|conclu(ir|i|a) a {TASK}",
@@ -211,13 +242,15 @@ PORTUGUESE = Vocabulary(
     ),
     creation_verbs=Phrases(
         f"(me )?({CREATE}|tenho|temos|quero|preciso de)( me| aí)?( {ARTICLE})?",
-        "uma?|outr[oa]|nov[oa]",
+        "uma?|outr[oa]|nov[oa]|para|pra",
     ),
     title_markers=Phrases(
         r"chamad[oa](?! (com|de|para|sobre)\b)",
         "intitulad[oa]|com o (título|nome)( de)?",
     ),
-    dangling_words=Phrases("e|mas|com|de|para|pra|até|porque|pois|que|(com )?prazo|durante"),
+    dangling_words=Phrases(
+        "e|mas|com|de|para|pra|até|porque|pois|que|(com )?prazo|durante|duração"
+    ),
     task=TASK_VOCABULARY,
     meeting=MEETING_VOCABULARY,
     email=EMAIL_VOCABULARY,

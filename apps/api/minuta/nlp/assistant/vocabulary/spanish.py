@@ -8,22 +8,25 @@ from minuta.nlp.assistant.vocabulary.types import (
     TaskVocabulary,
     Vocabulary,
 )
+from minuta.nlp.dates.types import DayPeriod
 
 CREATE = (
     "((cre|agend|program|anot|apunt|configur|reserv|registr|fij|coordin)(ar?|es?)|agreg(ar?|ues?)"
     "|(mar|colo|convo)(car?|ques?)|organi(zar?|ces?)|añad(ir|e|as?)|estable(cer?|zcas?)"
-    "|pon(er|gas?)?|haz|hacer|hagas?|concertar|concierta)(me)?"
+    "|pon(er|gas?)?|haz|hacer|hagas?|concertar|concierta"
+    "|(apart|bloque|arm|mont)(ar?|e))(me)?"
 )
 ARTICLE = "(una?|el|la|otr[oa])"
 TO = "((para|a)( la| el| l[oa]s)?|al)"
 TASK = "(tarea|recordatorio|notificación|alerta|aviso|pendiente)"
 MEETING = (
     "(reunión|junta|(video ?)?llamada|call|cita|evento|almuerzo|comida|cena|desayuno|café|demo"
-    "|demostración|entrevista|encuentro|charla|visita|sesión|taller|videoconferencia|kick ?off)"
+    "|demostración|entrevista|encuentro|charla|visita|sesión|taller|videoconferencia|kick ?off"
+    "|(zoom|cenar|almorzar|desayunar)(?= con))"
 )
 REMIND_ME = "((recuérd[ae]|recordar?|acuérda) ?me|me (recuerd[ae]s|(puedes|podrías) recordar))"
-SEND = "(((re)?envi|mand|redact)(ar?|es?)|escrib(ir|e|as?))(les?)?"
-TELL = "(di|diga|decir|avisar?|informar?|preguntar?)(les?)?"
+SEND = "(((re)?envi|mand|redact)(ar?|es?)|escrib(ir?|e|as?))(les?)?"
+TELL = "(di|diga|decir?|avisar?|informar?|preguntar?|comentar?)(les?)?"
 REPLY = "(respond(er?|a)|contest(ar?|e))(les?)?"
 EMAIL = "(correo( electrónico)?|e ?mail|mail|mensaje|respuesta)"
 IT_IS = "((que |esto )?es|con|como|de)"
@@ -32,7 +35,7 @@ TASK_VOCABULARY = TaskVocabulary(
     cues=Phrases(
         f"({CREATE}|dame|envíame|necesito|quiero)( {ARTICLE})?( nuev[oa])? {TASK}s?( nuev[oa])?",
         rf"^\s*((una?|otr[oa]) )?(nuev[oa] )?{TASK}|^\s*otr[oa](?= para \w+r\b)",
-        "ha(z|ce)me acordar",
+        "ha(z|ce)me acordar|tengo pendiente(?= [a-z]+[aei]r )",
         rf"{REMIND_ME}(?! (cuál|cuáles|quién|dónde)\b)",
         "(anot|apunt)(ar?|e)(me)?( que|(?=:| [a-z]+[aei]r ))",
     ),
@@ -45,18 +48,20 @@ TASK_VOCABULARY = TaskVocabulary(
     verbs=Phrases(
         "llamar|telefonear|revisar|preparar|enviar|mandar|terminar|finalizar|entregar|firmar",
         "pagar|comprar|renovar|escribir|cobrar|imprimir|corregir|confirmar|aprobar|contactar",
-        "hablar con|hacer|pedir|analizar|recoger|emitir|actualizar|dar seguimiento",
+        "hablar con|hacer|pedir|analizar|recoger|emitir|actualizar|dar(le)? seguimiento",
+        "(pídele|pedirle|llama|llamarle|marcarle) al?|facturar|cotizar|che(c|que)ar|validar",
     ),
     containers=Phrases(
         "(a|en) (mis?|las?|los) (lista de )?(tareas|recordatorios|pendientes)", f"como {TASK}"
     ),
     title_connectors=Phrases(
         f"para {REMIND_ME}|por favor|diciendo|que diga|acerca del?|lo del?",
-        "necesito|(tengo|hay) que|debo|para|del?|que|sobre",
+        "necesito|(tengo|hay) que|debo|para|del?|que|sobre|(la|una) tarea",
     ),
     assignments=Phrases(
         f"(y )?asigna(r|d[oa]|(se)?la)? {TO}", "responsable(?=:)", r"^\s*para( que)?"
     ),
+    assignment_verbs=Phrases("(asign|deleg|encarg(?=[ae]le))(ar?|u?e)(le)?( (la|una) tarea)?"),
     priorities={
         "low": Phrases(
             f"({IT_IS} )?(baja prioridad|prioridad:? baja)",
@@ -78,19 +83,24 @@ MEETING_VOCABULARY = MeetingVocabulary(
         f"{CREATE}( {ANY_WORD}){{0,4}}? {MEETING}",
         f"(quiero|necesito) una? {MEETING} con",
         f"invit(ar?|e)( {ANY_WORD}){{1,7}} a una? {MEETING}",
-        "agend(ar|e|ame|a una?)|(reunirme|reunirnos|quedar|verme) con",
+        "agend(ar|e|ame|a una?)",
+        "(reunirme|reunirnos|quedar|(he )?quedado|verme|me (junto|reúno)) con",
+        f"(apart|bloque)(ar?|e)(me)?(( {ANY_WORD}){{0,2}} (horas?|agenda)| para)",
     ),
     verbless_cues=Phrases(
-        f"((una?|otr[oa]) )?{MEETING}( {ANY_WORD}){{0,3}} con", f"(nuev|otr)[oa] {MEETING}"
+        f"((una?|otr[oa]) )?{MEETING}( {ANY_WORD}){{0,3}} con",
+        f"((nuev|otr)[oa]|(tengo|tenemos) una?) {MEETING}",
     ),
     nouns=Phrases(f"{MEETING}(e?s)?|calendario|agenda"),
     noun_phrases=Phrases(f"(una? )?{MEETING}"),
     containers=Phrases("((a|en) (mi|el|la)|al) (calendario|agenda)"),
+    meals={DayPeriod.MORNING: Phrases("desayun(o|ar)"), DayPeriod.EVENING: Phrases("cenar?")},
     link_markers=Phrases("(el )?(enlace|link|url)( de la (llamada|reunión))?( es)?|en|por|vía|con"),
     location_markers=Phrases("(con |la )?ubicación( es| en)?|lugar(?=:)"),
     location_prepositions=Phrases("en( el| la| l[oa]s)?", "(por|vía)(?= (zoom|teams|google meet))"),
     location_nouns=Phrases(
         "oficinas?|despacho|sala|sede|café|cafetería|restaurante|hotel|auditorio|edificio|planta",
+        "instalaciones|fábrica|tienda|notaría|banco",
         "calle|avenida|almacén|aeropuerto|casa|zoom|teams|google meet",
     ),
     location_terminators=Phrases("con|sobre|para|y|llamad[oa]|titulad[oa]"),
@@ -101,7 +111,7 @@ EMAIL_VOCABULARY = EmailVocabulary(
         rf"{SEND}(?! me\b)( {ANY_WORD}){{0,5}}? {EMAIL}",
         f"((cre|prepar)(ar?|e)|haz|hacer|nuev[oa])( {ARTICLE})?( nuev[oa])? {EMAIL}",
         f"{SEND}( {ANY_WORD}){{0,6}}? {ANY_WORD}@{ANY_WORD}",
-        f"(correo( electrónico)?|e ?mail|escrib(ir|e|a)(les?)?) {TO}|{REPLY}",
+        f"(correo( electrónico)?|e ?mail|escrib(ir?|e|a)(les?)?) {TO}|{REPLY}",
         f"{TELL} {TO}( {ANY_WORD}){{1,5}}? (que|si)",
     ),
     channels=Phrases("(por|vía) (e ?mail|correo( electrónico)?)"),
@@ -111,7 +121,7 @@ EMAIL_VOCABULARY = EmailVocabulary(
         f"al (último )?{EMAIL} de|ahora",
     ),
     recipient_markers=Phrases(TO),
-    recipient_separators=Phrases(f"[ye]( {TO})?"),
+    recipient_separators=Phrases(f"([ye]|cc|con copia|copiando)( {TO})?"),
     possessives=Phrases("mis?|nuestr[oa]s?"),
     subject_markers=Phrases("((con|y) )?(el )?(asunto|título)( es)?|titulado"),
     trailing_subject_markers=Phrases("con (el )?asunto|asunto(?=:)"),
@@ -119,14 +129,15 @@ EMAIL_VOCABULARY = EmailVocabulary(
         "(preguntando )?sobre|acerca del?|(respecto|referente) al?|preguntando por|pidiendo(le)?",
         "para",
     ),
-    purposes=Phrases("(agradecie|confirma|invita|desea|recorda)ndo(les?)?"),
+    purposes=Phrases("(agradecie|confirma|invita|desea|recorda)ndo(les?)?|preguntando(les?)? si"),
     body_markers=Phrases(
         "((con|y) )?((en )?el )?cuerpo( es)?",
         "(con|y) (el )?(mensaje|texto)|(mensaje|texto|lo siguiente)(?=:)",
         "((diciendo|avisando|informando)(les?)?|que diga)( (de )?que)?",
         "(para (decir|avisar|informar)(les?)?|y (di|diga|avisa)les?)( (de )?que)?",
-        r"preguntando(les?)?(?! (sobre|por)\b)",
+        r"preguntando(les?)?(?! (sobre|por|si)\b)",
     ),
+    body_labels=Phrases(r"(?<!\b(el|tu|su)\s)(mensaje|texto)(?= (?!del? )\w+ \w)"),
     clause_markers=Phrases("(de )?que"),
     spoken_at_sign="arroba",
     spoken_dot="punto",
@@ -143,13 +154,20 @@ DEAL_VOCABULARY = DealVocabulary(
     date_markers=Phrases("al?|para|hasta"),
     doubts=Phrases("si|quizás?|tal vez|espero|casi|ojalá"),
     outcomes={
-        "lost": Phrases("perdid[oa]|perdimos|perdí|perdió"),
-        "won": Phrases("ganad[oa]|ganamos|gané|ganó|cerramos"),
+        "lost": Phrases(
+            "perdid[oa]|perdimos|perdí|perdió|se cayó(?= (el negocio|el trato|la venta))"
+        ),
+        "won": Phrases("ganad[oa]|ganamos|gané|ganó|cerramos|firmamos(?= con)"),
         "qualified": Phrases("cu?alificad[oa]|cu?alificación|cu?alifi(car?|que)"),
     },
     stages={"lead": Phrases("lead|prospecto|cliente potencial"), "proposal": Phrases("propuesta")},
+    other_objects=Phrases(
+        r"(el|las?|los|una?|sus?) (?!negocio|oportunidad|(con)?trato|acuerdo)\w+"
+    ),
     value_markers=Phrases("valor|vale|importe|monto|precio|por"),
-    relative_changes=Phrases(r"(aument|reduc|baj|sub|increment)\w+ (.* )?en"),
+    relative_changes=Phrases(
+        r"(aument|reduc|baj|sub|increment)\w+ (.* )?en", "(sum|agreg|rest|quit|añad)[ae](le)?"
+    ),
     close_markers=Phrases("cierre|cierra|cerrará?|previst[oa]|apla(zar?|ce)|retras(ar?|e)"),
 )
 
@@ -164,7 +182,10 @@ SPANISH = Vocabulary(
         propuesta revisión plan informe factura pedido presupuesto piloto lanzamiento expansión
         ampliación soporte servicio servicios venta ventas equipo oficina cliente empresa grupo"""
     ),
-    ambiguous_given_names=build_word_set("marco luz paz sol mar domingo julio abril victoria cruz"),
+    ambiguous_given_names=build_word_set(
+        "marco luz paz sol mar domingo julio abril victoria cruz rosa clara blanca"
+    ),
+    person_markers=Phrases(f"con( {ANY_WORD} y)?|a"),
     honorifics=Phrases("sra?|srta|dra?|señora?|doña|don|doctora?|ing|lic"),
     affiliations=Phrases("del?"),
     project_nouns=Phrases("proyecto"),
@@ -175,6 +196,7 @@ SPANISH = Vocabulary(
         "(me )?(puedes?|podrías?|podés)(?! recordar )|vamos a|ayúdame a",
         "(yo )?(quiero|quisiera|me gustaría|necesito|necesitamos)(?! una? )( que)?",
         "(yo )?(tengo|tenemos|hay) que|debo",
+        f"abr(ir|e)( el| la| mi)? (calendario|agenda|correo)(?= (y|{CREATE}|{SEND}) )",
     ),
     closings=Phrases(
         f"por favor|porfa|para mí|{REMIND_ME}(lo)?",
@@ -205,7 +227,7 @@ SPANISH = Vocabulary(
         f"({ARTICLE} )?{MEETING}( {ANY_WORD}){{0,4}} (fue|salió|estuvo)|(yo )?(tuve|ya)",
     ),
     creation_verbs=Phrases(
-        f"({CREATE}|tengo|tenemos|quiero|necesito)( {ARTICLE})?", "una?|otr[oa]|nuev[oa]"
+        f"({CREATE}|tengo|tenemos|quiero|necesito)( {ARTICLE})?", "una?|otr[oa]|nuev[oa]|para"
     ),
     title_markers=Phrases(
         r"llamad[oa](?! (con|de|para|sobre|a|al)\b)",

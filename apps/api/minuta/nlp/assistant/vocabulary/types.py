@@ -4,6 +4,7 @@ from collections.abc import Mapping
 from dataclasses import dataclass
 
 from minuta.nlp.assistant.phrases import Phrases
+from minuta.nlp.dates.types import DayPeriod
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -15,6 +16,7 @@ class TaskVocabulary:
     containers: Phrases  # "to my to-do list"
     title_connectors: Phrases  # "to", "about"
     assignments: Phrases  # "assign it to"
+    assignment_verbs: Phrases  # "assign the", in "assign the review to Ana"
     priorities: Mapping[str, Phrases]  # By TaskPriority value. The first that matches wins.
 
 
@@ -25,6 +27,7 @@ class MeetingVocabulary:
     nouns: Phrases  # "meeting", "lunch"
     noun_phrases: Phrases  # "team meeting"
     containers: Phrases  # "on my calendar"
+    meals: Mapping[DayPeriod, Phrases]  # "dinner", which makes "at 7" 19:00
     link_markers: Phrases  # "the link is"
     location_markers: Phrases  # "location"
     location_prepositions: Phrases  # "at the"
@@ -46,6 +49,7 @@ class EmailVocabulary:
     topic_markers: Phrases  # "about"
     purposes: Phrases  # "thanking him"
     body_markers: Phrases  # "saying"
+    body_labels: Phrases  # "message", which starts the body only after a subject
     clause_markers: Phrases  # "that", which starts the body only directly after the recipients
     spoken_at_sign: str  # "at", in "ana at alder dot com"
     spoken_dot: str
@@ -60,6 +64,7 @@ class DealVocabulary:
     doubts: Phrases  # "maybe"
     outcomes: Mapping[str, Phrases]  # By DealStage value. They need no target marker: "we won"
     stages: Mapping[str, Phrases]  # By DealStage value
+    other_objects: Phrases  # "their CFO", in "Alder lost their CFO"
     value_markers: Phrases  # "worth"
     relative_changes: Phrases  # "increase ... by"
     close_markers: Phrases  # "expected close"
@@ -70,6 +75,7 @@ class Vocabulary:
     function_words: frozenset[str]
     generic_words: frozenset[str]  # Too common in record names to identify one: "renewal"
     ambiguous_given_names: frozenset[str]  # Also ordinary words: "Will", "Bill"
+    person_markers: Phrases  # "with", after which "will" is a name
     honorifics: Phrases  # "Dr"
     affiliations: Phrases  # "from", in "Ana from Alder"
     project_nouns: Phrases

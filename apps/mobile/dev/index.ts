@@ -1,5 +1,6 @@
 // The entry point of the browser preview. It hands stand-ins to the same App as the phone's.
 import '../src/theme/unistyles';
+import './preview.css';
 
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { registerRootComponent } from 'expo';

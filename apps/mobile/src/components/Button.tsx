@@ -69,5 +69,6 @@ const styles = StyleSheet.create((theme) => ({
   },
   filled: { backgroundColor: theme.colors.primary },
   outlined: { borderWidth: 1, borderColor: theme.colors.border },
-  stretched: { flexGrow: 1 },
+  // The smaller spacing keeps three buttons on one line of a card on a small phone.
+  stretched: { flexGrow: 1, gap: theme.spacing.xs, paddingHorizontal: theme.spacing.xs },
 }));

@@ -6,11 +6,16 @@ type Props = {
   children: ReactNode;
   /** Scrolls sideways from edge to edge of the screen, instead of wrapping. */
   isScrollable?: boolean;
+  isCentered?: boolean;
   scrollRef?: Ref<ScrollView>;
 };
 
-export function ChipRow({ children, isScrollable, scrollRef }: Props) {
-  if (!isScrollable) return <View style={[styles.row, styles.wrapped]}>{children}</View>;
+export function ChipRow({ children, isScrollable, isCentered, scrollRef }: Props) {
+  if (!isScrollable) {
+    return (
+      <View style={[styles.row, styles.wrapped, isCentered && styles.centered]}>{children}</View>
+    );
+  }
 
   return (
     <View>
@@ -29,5 +34,6 @@ export function ChipRow({ children, isScrollable, scrollRef }: Props) {
 const styles = StyleSheet.create((theme) => ({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: theme.spacing.sm },
   wrapped: { flexWrap: 'wrap' },
+  centered: { justifyContent: 'center' },
   inset: { paddingHorizontal: theme.spacing.lg },
 }));

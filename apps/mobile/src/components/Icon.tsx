@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useUnistyles } from 'react-native-unistyles';
 
+import { useTheme } from '../hooks/useTheme';
 import type { ColorName } from '../theme/colors';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -14,7 +14,7 @@ type Props = {
 };
 
 export function Icon({ name, size = 20, color = 'accent', label }: Props) {
-  const { theme } = useUnistyles();
+  const theme = useTheme();
 
   return (
     <Ionicons

@@ -1,6 +1,8 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { useTheme } from '../hooks/useTheme';
 
 export type InputBoxProps = TextInputProps & {
   ref?: Ref<TextInput>;
@@ -18,7 +20,7 @@ export function InputBox({
   onBlur,
   ...props
 }: InputBoxProps) {
-  const { theme } = useUnistyles();
+  const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
 
   return (

@@ -4,6 +4,7 @@ import { CardList } from './CardList';
 import { Icon, type IconName } from './Icon';
 import { ListItem } from './ListItem';
 import { Sheet } from './Sheet';
+import { useToast } from '../hooks/useToast';
 
 export type MenuAction = {
   label: string;
@@ -15,6 +16,8 @@ export type MenuAction = {
 type Props = { title: string; actions: MenuAction[]; onClose: () => void };
 
 export function MenuSheet({ title, actions, onClose }: Props) {
+  const { runWithErrorToast } = useToast();
+
   return (
     <Sheet title={title} onClose={onClose}>
       <ScrollView>
@@ -28,7 +31,7 @@ export function MenuSheet({ title, actions, onClose }: Props) {
               onPress={() => {
                 onClose();
                 // iOS would present a share sheet or file picker on this sheet, and close both.
-                requestAnimationFrame(() => onPress());
+                requestAnimationFrame(() => runWithErrorToast(onPress));
               }}
             />
           ))}

@@ -6,10 +6,15 @@ import { RecordingBar } from './recorder/RecordingBar';
 import { SyncBanner } from './sync/SyncBanner';
 import { ToastHost } from './ToastHost';
 
-type Props = { header: ReactNode; children: ReactNode; footer?: ReactNode };
+type Props = {
+  header: ReactNode;
+  children: ReactNode;
+  footer?: ReactNode;
+  isToastRaised?: boolean;
+};
 
 /** What TabScreen and StackScreen share: the header, the status bars under it and toasts. */
-export function ScreenFrame({ header, children, footer }: Props) {
+export function ScreenFrame({ header, children, footer, isToastRaised }: Props) {
   return (
     <View style={styles.screen}>
       <View style={styles.header}>{header}</View>
@@ -17,7 +22,7 @@ export function ScreenFrame({ header, children, footer }: Props) {
       <SyncBanner />
       <View style={styles.content}>
         {children}
-        <ToastHost />
+        <ToastHost isRaised={isToastRaised} />
       </View>
       {footer}
     </View>

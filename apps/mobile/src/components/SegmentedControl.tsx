@@ -33,6 +33,8 @@ export function SegmentedControl<Value>({ options, value, onChange }: Props<Valu
 const styles = StyleSheet.create((theme) => ({
   track: {
     flexDirection: 'row',
+    // With large text, a narrower segment would break its label inside a word.
+    flexWrap: 'wrap',
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors.chip,
   },
@@ -40,7 +42,7 @@ const styles = StyleSheet.create((theme) => ({
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: theme.spacing.sm,
+    paddingHorizontal: theme.spacing.xs,
     borderWidth: 3,
     borderColor: theme.colors.chip,
     borderRadius: theme.radius.control,

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, View } from 'react-native';
@@ -21,9 +22,17 @@ type Props = {
  */
 export function Sheet({ title, onClose, children, isFullHeight }: Props) {
   const { t } = useTranslation();
+  // A deep link can open another screen, which the sheet must not cover.
+  const isFocused = useIsFocused();
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <Modal
+      visible={isFocused}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View style={styles.overlay}>
           <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />

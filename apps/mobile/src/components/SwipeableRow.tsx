@@ -5,11 +5,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useToast } from '../hooks/useToast';
 
 type Props = { children: ReactNode; label: string; icon: IconName; onSwipe: () => void };
 
 /** Calls onSwipe after a swipe to either side. The row must also offer a visible equivalent. */
 export function SwipeableRow({ children, label, icon, onSwipe }: Props) {
+  const { runWithErrorToast } = useToast();
   const swipeableRef = useRef<SwipeableMethods>(null);
 
   const renderAction = () => (
@@ -23,7 +25,7 @@ export function SwipeableRow({ children, label, icon, onSwipe }: Props) {
 
   function handleOpen(): void {
     swipeableRef.current?.reset();
-    onSwipe();
+    runWithErrorToast(onSwipe);
   }
 
   return (

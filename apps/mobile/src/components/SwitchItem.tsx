@@ -1,9 +1,9 @@
 import { Switch } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
 
 import type { IconName } from './Icon';
 import { ListItem } from './ListItem';
 import { Tile } from './Tile';
+import { useTheme } from '../hooks/useTheme';
 
 type Props = {
   title: string;
@@ -15,7 +15,7 @@ type Props = {
 
 /** A row of a CardList that switches a setting on or off. */
 export function SwitchItem({ title, subtitle, icon, isOn, onChange }: Props) {
-  const { colors, spacing } = useUnistyles().theme;
+  const { colors, spacing } = useTheme();
 
   return (
     <ListItem

@@ -50,7 +50,11 @@ export function TabScreen({ title, subtitle, children }: Props) {
     </View>
   );
 
-  return <ScreenFrame header={header}>{children}</ScreenFrame>;
+  return (
+    <ScreenFrame header={header} isToastRaised>
+      {children}
+    </ScreenFrame>
+  );
 }
 
 const styles = StyleSheet.create((theme) => ({

@@ -8,8 +8,13 @@ import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 import { useAppServices } from '../hooks/useAppServices';
 
+type Props = {
+  /** Leaves room below the toast for the floating "+" or the assistant's input. */
+  isRaised?: boolean;
+};
+
 /** Each screen has its own host, because a native modal covers everything outside of it. */
-export function ToastHost() {
+export function ToastHost({ isRaised }: Props) {
   const isFocused = useIsFocused();
   const { toast: currentToast, hideToast } = useStore(useAppServices().toastStore);
   const toast = isFocused ? currentToast : null;
@@ -21,7 +26,7 @@ export function ToastHost() {
   if (!toast) return null;
   const { message, action } = toast;
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, isRaised && styles.raised]}>
       <AppText variant="label" color="background" style={styles.message}>
         {message}
       </AppText>
@@ -47,8 +52,7 @@ const styles = StyleSheet.create((theme) => ({
     position: 'absolute',
     left: theme.spacing.lg,
     right: theme.spacing.lg,
-    // Above the floating "+".
-    bottom: theme.sizes.addButton + theme.spacing.xl,
+    bottom: theme.spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: theme.spacing.md,
@@ -56,6 +60,7 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: theme.radius.control,
     backgroundColor: theme.colors.text,
   },
+  raised: { bottom: theme.sizes.addButton + theme.spacing.xl },
   message: { flex: 1, paddingVertical: theme.spacing.md },
   action: { justifyContent: 'center' },
 }));

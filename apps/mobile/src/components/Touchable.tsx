@@ -1,6 +1,8 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useToast } from '../hooks/useToast';
+
 type Props = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>;
   onPress?: () => void;
@@ -8,11 +10,13 @@ type Props = Omit<PressableProps, 'style' | 'onPress'> & {
 
 /** A button of at least the minimum touch size that shows when it is pressed or disabled. */
 export function Touchable({ style, onPress, role = 'button', ...props }: Props) {
+  const { runWithErrorToast } = useToast();
+
   return (
     <Pressable
       {...props}
       role={role}
-      onPress={() => onPress?.()}
+      onPress={() => runWithErrorToast(() => onPress?.())}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
-import { useUnistyles } from 'react-native-unistyles';
 
 import { useRefreshControl, type RefreshHandler } from '../hooks/useRefreshControl';
+import { useTheme } from '../hooks/useTheme';
 
 export type VirtualListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
   ref?: Ref<FlashListRef<Item>>;
@@ -11,7 +11,7 @@ export type VirtualListProps<Item> = Omit<FlashListProps<Item>, 'onRefresh'> & {
 
 /** The padded body of a screen with any number of rows. Rows are recycled, with their state. */
 export function VirtualList<Item>({ onRefresh, ...props }: VirtualListProps<Item>) {
-  const { spacing, sizes } = useUnistyles().theme;
+  const { spacing, sizes } = useTheme();
 
   return (
     <FlashList

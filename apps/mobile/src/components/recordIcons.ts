@@ -1,7 +1,7 @@
 import type { IconName } from './Icon';
-import type { LinkableType } from '../api/types';
+import type { OpenableType } from '../lib/records';
 
-export const RECORD_ICONS: Record<LinkableType | 'inbox_item', IconName> = {
+export const RECORD_ICONS: Record<OpenableType, IconName> = {
   project: 'folder-outline',
   task: 'checkbox-outline',
   deal: 'cash-outline',

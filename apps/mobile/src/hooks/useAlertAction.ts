@@ -22,5 +22,5 @@ export function useAlertAction(item: InboxItem): AlertAction | null {
     return { label: t('mailbox.open'), onPress: () => navigation.navigate('Mailbox') };
   }
   if (!source || !hasSourceRecord) return null;
-  return { label: t(`inbox.open.${source.type}`), onPress: () => openRecord(source) };
+  return { label: t(`records.open.${source.type}`), onPress: () => openRecord(source) };
 }

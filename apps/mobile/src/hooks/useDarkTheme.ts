@@ -4,8 +4,7 @@ import { UnistylesRuntime } from 'react-native-unistyles';
 function applyDarkTheme(): () => void {
   UnistylesRuntime.setAdaptiveThemes(false);
   UnistylesRuntime.setTheme('dark');
-  // A screen that replaces this one subscribes to theme changes only after this cleanup has run.
-  return () => queueMicrotask(() => UnistylesRuntime.setAdaptiveThemes(true));
+  return () => UnistylesRuntime.setAdaptiveThemes(true);
 }
 
 /**

@@ -14,7 +14,7 @@ const FILE_ERROR_CODES = ['unsupported_file', 'malformed_csv', 'too_many_contact
 // File providers disagree on the types of CSV and vCard, so a filter would hide valid files.
 const MIME_TYPES = ['*/*'];
 
-export type ImportPreviewState =
+type ImportPreviewState =
   | { status: 'idle' | 'loading' }
   | { status: 'refused'; code: (typeof FILE_ERROR_CODES)[number] | 'too_large' }
   | { status: 'failed'; file: PickedFile; error: unknown }

@@ -1,9 +1,8 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 
 import type { LinkableType, RecordReference } from '../api/types';
+import type { OpenableType } from '../lib/records';
 import type { RecordFormParams, SignedInRoutes } from '../navigation/types';
-
-export type OpenableType = LinkableType | 'inbox_item';
 
 const RECORD_ROUTES: Record<OpenableType, keyof SignedInRoutes> = {
   project: 'Hub',

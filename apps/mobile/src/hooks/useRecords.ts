@@ -22,3 +22,12 @@ export function useRecord<Type extends RecordType>(
 ): RecordByType[Type] | undefined {
   return useSyncState((state) => (id ? state.records[type].get(id) : undefined));
 }
+
+/** Like useRecord, but returns undefined for parentId, whose own screen need not name it again. */
+export function useOtherRecord<Type extends RecordType>(
+  type: Type,
+  id: string | null,
+  parentId: string | undefined,
+): RecordByType[Type] | undefined {
+  return useRecord(type, id === parentId ? null : id);
+}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
-import { useUnistyles } from 'react-native-unistyles';
 
 import { useAsyncAction } from './useAsyncAction';
+import { useTheme } from './useTheme';
 
 export type RefreshHandler = () => Promise<unknown>;
 
@@ -10,7 +10,7 @@ export type RefreshHandler = () => Promise<unknown>;
 export function useRefreshControl(
   onRefresh?: RefreshHandler,
 ): ReactElement<RefreshControlProps> | undefined {
-  const { theme } = useUnistyles();
+  const theme = useTheme();
   const { runAction, isRunning } = useAsyncAction(() => onRefresh?.());
 
   return (

@@ -25,7 +25,7 @@ export function useStepReview(meeting: Meeting): StepReview {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const session = useSession();
-  const { showMessage } = useToast();
+  const { showMessage, runWithErrorToast } = useToast();
   const steps = useMeetingSteps(meeting.id);
   const [isCheckedById, setIsCheckedById] = useState<Record<string, boolean>>({});
   const [titleDrafts, setTitleDrafts] = useState<StepReview['titleDrafts']>({});
@@ -54,7 +54,7 @@ export function useStepReview(meeting: Meeting): StepReview {
   }
 
   // An input that unmounts while it has the focus reports no blur.
-  useEffect(() => navigation.addListener('beforeRemove', saveAllTitles));
+  useEffect(() => navigation.addListener('beforeRemove', () => runWithErrorToast(saveAllTitles)));
 
   return {
     steps,

@@ -1,4 +1,4 @@
-import { useTranslation } from 'react-i18next';
+import { useMemo } from 'react';
 
 import { useAppServices } from './useAppServices';
 import { describeError } from '../i18n/errorMessages';
@@ -7,16 +7,25 @@ type ToastActions = {
   showMessage: (message: string) => void;
   showUndo: (message: string, onUndo: () => void) => void;
   showError: (error: unknown) => void;
+  /** An error that escapes an event handler or an effect would terminate a release build. */
+  runWithErrorToast: (action: () => unknown) => void;
 };
 
 export function useToast(): ToastActions {
-  const { t } = useTranslation();
-  const { showToast } = useAppServices().toastStore.getState();
+  const { i18n, toastStore } = useAppServices();
 
-  return {
-    showMessage: (message) => showToast({ message }),
-    showUndo: (message, onPress) =>
-      showToast({ message, action: { label: t('common.undo'), onPress } }),
-    showError: (error) => showToast({ message: describeError(t, error) }),
-  };
+  return useMemo(() => {
+    const { showToast } = toastStore.getState();
+    const showError = (error: unknown) => showToast({ message: describeError(i18n.t, error) });
+    return {
+      showMessage: (message) => showToast({ message }),
+      showUndo: (message, onPress) =>
+        showToast({ message, action: { label: i18n.t('common.undo'), onPress } }),
+      showError,
+      runWithErrorToast(action) {
+        const runAction = async () => action();
+        runAction().catch(showError);
+      },
+    };
+  }, [i18n, toastStore]);
 }

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import { errors } from './en';
 import { ApiError, NetworkError } from '../api/errors';
+import { StorageError } from '../lib/storedValues';
 
 function isKeyOf<Messages extends object>(
   messages: Messages,
@@ -12,6 +13,7 @@ function isKeyOf<Messages extends object>(
 
 export function describeError(t: TFunction, error: unknown): string {
   if (error instanceof NetworkError) return t('errors.offline');
+  if (error instanceof StorageError) return t('errors.storage');
   return error instanceof ApiError ? describeErrorCode(t, error.code) : t('errors.unknown');
 }
 

@@ -87,8 +87,11 @@ export function createFormatters(t: TFunction, { language, region, clock }: Loca
     formatMinutes(minuteCount) {
       const hours = Math.floor(minuteCount / 60);
       const minutes = minuteCount % 60;
-      if (hours === 0) return `${minutes} min`;
-      return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+      // A no-break space keeps each number on the line of its unit.
+      const hoursText = `${hours}\u00a0h`;
+      const minutesText = `${minutes}\u00a0min`;
+      if (hours === 0) return minutesText;
+      return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
     },
     formatMoney(value, currency) {
       const digitCount = Number.isInteger(Number(value)) ? 0 : 2;

@@ -8,7 +8,7 @@ import {
   optionalValueSchema,
   requiredTextSchema,
 } from './fieldSchemas';
-import { createDealSchema } from './recordSchemas';
+import { createDealSchema, meetingSchema } from './recordSchemas';
 import type { Deal, Language, Schemas } from '../api/types';
 
 const MAX_SUBJECT_LENGTH = 998;
@@ -35,6 +35,11 @@ export const emailDraftSchema = z.object({
     .refine((addresses) => z.array(emailSchema).safeParse(addresses).success, 'invalid_email'),
   subject: requiredTextSchema.max(MAX_SUBJECT_LENGTH, 'too_long'),
   body: requiredTextSchema.max(MAX_NOTES_LENGTH, 'too_long'),
+});
+
+export const meetingDraftSchema = meetingSchema.extend({
+  contactIds: z.array(z.string()),
+  companyIds: z.array(z.string()),
 });
 
 export function createDealDraftSchema(language: Language) {

@@ -2,9 +2,7 @@ import { TZDate } from '@date-fns/tz';
 import { formatISO } from 'date-fns/formatISO';
 
 import { MS_PER_MINUTE, type Timestamp } from './dates';
-
-const MIN_MEETING_DURATION_MIN = 5;
-const MAX_MEETING_DURATION_MIN = 480;
+import { MAX_DURATION_MIN, MIN_DURATION_MIN } from './recordSchemas';
 
 /** Returns timestamp with the offset of timeZone, as "2027-01-08T22:30:00-03:00". */
 export function formatRecordedAt(timestamp: Timestamp, timeZone: string): string {
@@ -14,5 +12,5 @@ export function formatRecordedAt(timestamp: Timestamp, timeZone: string): string
 /** Returns the valid Meeting.durationMin that is nearest to a recording's duration. */
 export function getMeetingDurationMin(durationMs: number): number {
   const minuteCount = Math.round(durationMs / MS_PER_MINUTE);
-  return Math.min(Math.max(minuteCount, MIN_MEETING_DURATION_MIN), MAX_MEETING_DURATION_MIN);
+  return Math.min(Math.max(minuteCount, MIN_DURATION_MIN), MAX_DURATION_MIN);
 }

@@ -1,7 +1,10 @@
-import type { RecordByType, RecordType, SyncedRecord } from '../api/types';
+import type { LinkableType, RecordByType, RecordType, SyncedRecord } from '../api/types';
 
 /** Every record of an account, by type and id. A map is replaced when one of its records changes. */
 export type Records = { [Type in RecordType]: ReadonlyMap<string, RecordByType[Type]> };
+
+/** The types whose records have a screen of their own. */
+export type OpenableType = LinkableType | 'inbox_item';
 
 export function getRecordTitle(record: Partial<SyncedRecord>): string {
   if ('subject' in record) return record.subject ?? '';

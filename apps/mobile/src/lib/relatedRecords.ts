@@ -2,7 +2,7 @@ import { sortItems } from './collections';
 import { selectLinkedIds } from './links';
 import { RECORD_DEFAULTS } from './recordDefaults';
 import { sortNamedRecords, sortTasks } from './recordOrder';
-import type { Records } from './records';
+import type { OpenableType, Records } from './records';
 import type {
   Activity,
   Deal,
@@ -15,8 +15,7 @@ import type { RecordFormParams } from '../navigation/types';
 
 const RECENT_ACTIVITY_COUNT = 10;
 
-export type RelatedType = LinkableType | 'inbox_item';
-export type RelatedRecords = { [Type in RelatedType]: RecordByType[Type][] };
+export type RelatedRecords = { [Type in OpenableType]: RecordByType[Type][] };
 
 /**
  * Returns, in display order, the records that a link or a foreign key relates to reference.
@@ -80,7 +79,7 @@ function selectDirectRelations(records: Records, sourceIds: string[]): RelatedRe
   const hasSourceId = (...foreignKeys: (string | null)[]) =>
     foreignKeys.some((id) => sourceIdSet.has(id));
 
-  function selectRecords<Type extends RelatedType>(
+  function selectRecords<Type extends OpenableType>(
     type: Type,
     isRelatedByField: (record: RecordByType[Type]) => boolean,
   ): RecordByType[Type][] {

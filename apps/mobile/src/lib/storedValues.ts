@@ -1,5 +1,8 @@
 import type { KeyValueStorage } from '../device/storage';
 
+/** The phone refused a write, usually because its storage is full. */
+export class StorageError extends Error {}
+
 export type StoredValue<Value> = {
   read: () => Value | undefined;
   write: (value: Value) => void;
@@ -15,6 +18,15 @@ export type StoredCollection<Value> = {
   clear: () => void;
 };
 
+/** Runs a write whose failure must not abort the calling operation. */
+export function ignoreStorageError(write: () => void): void {
+  try {
+    write();
+  } catch (error) {
+    if (!(error instanceof StorageError)) throw error;
+  }
+}
+
 export function createStoredValue<Value>(
   storage: Pick<KeyValueStorage, 'getString' | 'set' | 'remove'>,
   key: string,
@@ -24,7 +36,13 @@ export function createStoredValue<Value>(
       const json = storage.getString(key);
       return json === undefined ? undefined : (JSON.parse(json) as Value);
     },
-    write: (value) => storage.set(key, JSON.stringify(value)),
+    write(value) {
+      try {
+        storage.set(key, JSON.stringify(value));
+      } catch (cause) {
+        throw new StorageError(`Cannot write key=${key}`, { cause });
+      }
+    },
     remove: () => storage.remove(key),
   };
 }

@@ -3,7 +3,6 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useUnistyles } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
 import { linking } from './linking';
@@ -11,11 +10,13 @@ import { SignedInNavigator } from './SignedInNavigator';
 import { SignedOutNavigator } from './SignedOutNavigator';
 import type { RootRoutes } from './types';
 import { useDeepLinks } from './useDeepLinks';
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { useAppServices } from '../hooks/useAppServices';
+import { useTheme } from '../hooks/useTheme';
 import { AccountContext } from '../state/contexts';
 
 export function RootNavigator() {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   const account = useStore(useAppServices().authStore, (state) => state.account);
   const navigationRef = useNavigationContainerRef<RootRoutes>();
   useDeepLinks(navigationRef, account !== null);
@@ -25,14 +26,16 @@ export function RootNavigator() {
   };
 
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
-      {account ? (
-        <AccountContext value={account}>
-          <SignedInNavigator />
-        </AccountContext>
-      ) : (
-        <SignedOutNavigator />
-      )}
-    </NavigationContainer>
+    <ErrorBoundary>
+      <NavigationContainer ref={navigationRef} linking={linking} theme={navigationTheme}>
+        {account ? (
+          <AccountContext value={account}>
+            <SignedInNavigator />
+          </AccountContext>
+        ) : (
+          <SignedOutNavigator />
+        )}
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }

@@ -60,6 +60,7 @@ export function HubScreen({ route, navigation }: ScreenProps<'Hub'>) {
       actions={<MenuButton title={typedRecord.record.name} actions={menuActions} />}
     >
       <RelatedList
+        parentId={id}
         related={related}
         types={SECTION_TYPES[type]}
         header={<HubHeader {...typedRecord} related={related} onOpenDetails={openDetails} />}

@@ -13,19 +13,22 @@ import { ScrollContent } from '../components/ScrollContent';
 import { StackScreen } from '../components/StackScreen';
 import { useSession } from '../hooks/useAccount';
 import { useRecord } from '../hooks/useRecords';
+import { useToast } from '../hooks/useToast';
 import type { ScreenProps } from '../navigation/types';
 
 export function InboxItemScreen({ route }: ScreenProps<'InboxItem'>) {
   const { t } = useTranslation();
   const session = useSession();
+  const { runWithErrorToast } = useToast();
   const item = useRecord('inbox_item', route.params.id);
   const itemId = item?.id;
 
   // item.read is no dependency, or this would revert "Mark as unread".
   useEffect(() => {
     const openedItem = itemId && session.store.getState().records.inbox_item.get(itemId);
-    if (openedItem && !openedItem.read) session.updateRecord('inbox_item', itemId, { read: true });
-  }, [session, itemId]);
+    if (!openedItem || openedItem.read) return;
+    runWithErrorToast(() => session.updateRecord('inbox_item', itemId, { read: true }));
+  }, [session, itemId, runWithErrorToast]);
 
   if (!item) return <MissingRecord title={t('common.tabs.Inbox')} />;
   return (

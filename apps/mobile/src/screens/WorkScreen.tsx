@@ -42,7 +42,7 @@ export function WorkScreen({ route, navigation }: TabScreenProps<'Work'>) {
       return (
         <Chip
           icon="download-outline"
-          label={t('work.importContacts')}
+          label={t('contactImport.title')}
           onPress={() => navigation.navigate('ContactImport')}
         />
       );

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 const TOAST_DURATION_MS = 6000;
 
-export type Toast = { message: string; action?: { label: string; onPress: () => void } };
+type Toast = { message: string; action?: { label: string; onPress: () => void } };
 
 type ToastState = {
   toast: Toast | null;

@@ -8,11 +8,14 @@ import { fonts, textVariants } from './typography';
 const light = { colors: lightColors, spacing, radius, sizes, fonts, textVariants };
 const dark = { ...light, colors: darkColors };
 
+export const themes = { light, dark };
+export type Theme = typeof light;
+
 declare module 'react-native-unistyles' {
   export interface UnistylesThemes {
-    light: typeof light;
-    dark: typeof dark;
+    light: Theme;
+    dark: Theme;
   }
 }
 
-StyleSheet.configure({ themes: { light, dark }, settings: { adaptiveThemes: true } });
+StyleSheet.configure({ themes, settings: { adaptiveThemes: true } });

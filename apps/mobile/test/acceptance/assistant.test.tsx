@@ -230,6 +230,35 @@ describe('a card', () => {
     ]);
   });
 
+  it('links a meeting to the participant who replaced another in its form', async () => {
+    await createServerRecord(account, 'contact', { fullName: 'Rui Costa' });
+    const newContact = await createServerRecord(account, 'contact', { fullName: 'Ana Lima' });
+    await requestDraft('schedule a meeting with Rui Costa tomorrow at 3pm');
+    await pressButton('Edit');
+    await pressButton('Remove Rui Costa');
+    await pressButton('Add contact');
+    await pressControl('radio', 'Ana Lima');
+    await pressButton('Save');
+
+    await pressButton('Confirm');
+
+    await screen.findByText('Open meeting');
+    expect(await listServerRecords(account, 'link')).toMatchObject([{ toId: newContact.id }]);
+  });
+
+  it("removes a meeting's only participant", async () => {
+    await createServerRecord(account, 'contact', { fullName: 'Rui Costa' });
+    await requestDraft('schedule a meeting with Rui Costa tomorrow at 3pm');
+    await pressButton('Edit');
+    await pressButton('Remove Rui Costa');
+    await pressButton('Save');
+
+    await pressButton('Confirm');
+
+    await screen.findByText('Open meeting');
+    expect(await listServerRecords(account, 'link')).toEqual([]);
+  });
+
   it('confirms an edited task and leads to it', async () => {
     await requestDraft(TASK_REQUEST);
     await pressButton('Edit');

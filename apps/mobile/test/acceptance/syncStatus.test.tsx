@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import type { UpdateFieldsByType } from '../../src/api/types';
 import { renderSignedInApp, waitForEmptyQueue } from '../support/renderApp';
 import { createServerRecord, listServerRecords, registerAccount } from '../support/server';
-import { enterText, pressButton, setOnline } from '../support/userActions';
+import { enterText, openTab, pressButton, pressControl, setOnline } from '../support/userActions';
 
 /** Launches the app with one task, and goes offline. */
 async function renderOffline() {
@@ -129,4 +129,43 @@ it('keeps the notes of a task that was deleted elsewhere as a new task', async (
   expect(await listServerRecords(account, 'task')).toMatchObject([
     { title: 'Review the contract', notes: 'Clause 4' },
   ]);
+});
+
+describe('with full storage', () => {
+  const ERROR_TEXT = /Free up space on your phone/;
+
+  async function renderWithFullStorage() {
+    const account = await registerAccount();
+    await createServerRecord(account, 'task', { title: 'Call Rui', priority: 'high' });
+    await createServerRecord(account, 'meeting', {
+      title: 'Kickoff',
+      startsAt: '2999-01-01T10:00:00.000Z',
+    });
+    const { session } = await renderSignedInApp({ account });
+    jest.spyOn(session.storage, 'set').mockImplementation(() => {
+      throw new Error('ENOSPC');
+    });
+  }
+
+  it('shows an error for a tap whose edit cannot be stored', async () => {
+    await renderWithFullStorage();
+
+    await pressControl('checkbox', 'Call Rui');
+
+    expect(await screen.findByText(ERROR_TEXT)).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Call Rui' })).not.toBeChecked();
+  });
+
+  it('keeps the text in a sheet that cannot be saved', async () => {
+    await renderWithFullStorage();
+    await openTab('Meetings');
+    await pressButton(/^Kickoff/);
+    await pressButton('Add notes');
+    await enterText('Notes', 'Ask about the SLA');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(ERROR_TEXT)).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('Ask about the SLA')).toBeOnTheScreen();
+  });
 });

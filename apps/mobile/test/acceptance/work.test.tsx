@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { readResponse, serializeFormData } from '../../src/api/client';
 import { renderSignedInApp, waitForEmptyQueue } from '../support/renderApp';
@@ -97,6 +97,10 @@ describe('deals', () => {
     expect(column.getByText('3 deals · €1,200.30 · $500')).toBeOnTheScreen();
   });
 
+  it('has no column for a stage without deals', async () => {
+    expect(await screen.findAllByTestId(/^stage-/)).toHaveLength(1);
+  });
+
   it('moves a deal to another stage', async () => {
     await pressButton('Stage of Pilot: Lead');
 
@@ -156,6 +160,12 @@ describe("a company's Hub", () => {
     expect(screen.getByTestId('related-contact')).toHaveTextContent(/Rui Costa/);
   });
 
+  it("does not repeat the company's name in its rows", async () => {
+    await openHub();
+
+    expect(await screen.findByTestId('related-contact')).not.toHaveTextContent(/Alder Foods/);
+  });
+
   it('totals only the open deals', async () => {
     await openHub();
 
@@ -209,7 +219,7 @@ describe("a project's Hub", () => {
       await createServerRecord(account, 'task', { title: `Task ${index}`, projectId });
     }
 
-    await pressButton('Show all (6)');
+    await pressButton('See all (6)');
 
     expect(await screen.findAllByRole('checkbox')).toHaveLength(6);
   });
@@ -224,4 +234,27 @@ describe("a project's Hub", () => {
 
     expect(await listServerRecords(account, 'project')).toMatchObject([{ companyId: company.id }]);
   });
+});
+
+it('returns to Today on Retry after a screen fails to render', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const { device, session } = await renderWork('Deals', { account });
+  await setOnline(device, false);
+  // Intl throws for a malformed currency code.
+  await act(async () => session.createRecord('deal', { name: 'Renewal', currency: '?' }));
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('No priorities')).toBeOnTheScreen();
+  consoleError.mockRestore();
+});
+
+it('hides an open sheet when a deep link opens another screen', async () => {
+  const { device } = await renderWork('Tasks', { account });
+  await pressButton('Owner');
+
+  await act(async () => device.links.openUrl('minuta://search'));
+
+  await screen.findByText('Find anything');
+  expect(screen.queryByTestId('sheet', { includeHiddenElements: true })).not.toBeOnTheScreen();
 });

@@ -9,8 +9,8 @@ const formatters = createFormatters(t, { language: 'en', region: 'US', clock });
 
 it.each([
   ['2027-01-11T23:00:00.000Z', 'Now'],
-  ['2027-01-11T23:01:00.000Z', 'in 1 min'],
-  ['2027-01-12T00:30:00.000Z', 'in 1 h 30 min'],
+  ['2027-01-11T23:01:00.000Z', 'in 1\u00a0min'],
+  ['2027-01-12T00:30:00.000Z', 'in 1\u00a0h 30\u00a0min'],
   ['2027-01-12T15:00:00.000Z', 'in 1 day'],
   ['2027-01-13T08:00:00.000Z', 'in 2 days'],
 ])('describes a start at %s as %j', (startsAt, expectedText) => {

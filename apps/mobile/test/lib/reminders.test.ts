@@ -13,7 +13,7 @@ const getTimeMs = (offsetMin: number) => Date.parse(addMinutes(NOW, offsetMin));
 
 it('reminds of a meeting at the lead time', () => {
   expect(listReminders({ meetings: [buildAgendaMeeting(60)] })).toMatchObject([
-    { title: 'Renewal review', body: 'Starts in 10 min · 10:00', deliverAtMs: getTimeMs(50) },
+    { title: 'Renewal review', body: 'Starts in 10\u00a0min · 10:00', deliverAtMs: getTimeMs(50) },
   ]);
 });
 

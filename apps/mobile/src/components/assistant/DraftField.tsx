@@ -18,6 +18,8 @@ type Props<Draft extends AssistantDraft> = {
   value: string | null | undefined;
   /** Replaces the general text for the error "required". */
   missingMessage?: string;
+  /** Puts the value under the label, at the card's full width. */
+  isMultiline?: boolean;
 };
 
 /** One row of a card. It is hidden when the field has no value, error or candidate. */
@@ -27,6 +29,7 @@ export function DraftField<Draft extends AssistantDraft>({
   label,
   value,
   missingMessage,
+  isMultiline,
 }: Props<Draft>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -36,12 +39,12 @@ export function DraftField<Draft extends AssistantDraft>({
   if (!value && !errorCode && !hasCandidates) return null;
 
   const row = (
-    <View style={styles.row}>
-      <AppText variant="detail" color="textSecondary" style={styles.label}>
+    <View style={isMultiline ? styles.column : styles.row}>
+      <AppText variant="detail" color="textSecondary" style={!isMultiline && styles.label}>
         {label}
       </AppText>
-      <View style={styles.value}>
-        {value ? <AppText variant="item">{value}</AppText> : null}
+      <View style={!isMultiline && styles.value}>
+        {value ? <AppText variant={isMultiline ? 'body' : 'item'}>{value}</AppText> : null}
         {errorCode ? (
           <AppText variant="label" color="danger">
             {errorCode === 'required'
@@ -71,9 +74,10 @@ export function DraftField<Draft extends AssistantDraft>({
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   target: { justifyContent: 'center' },
   row: { flexDirection: 'row', alignItems: 'baseline', gap: theme.spacing.sm },
-  label: { width: '30%' },
+  column: { gap: theme.spacing.xs },
+  label: { width: theme.sizes.fieldLabel * runtime.fontScale, maxWidth: '50%' },
   value: { flex: 1 },
 }));

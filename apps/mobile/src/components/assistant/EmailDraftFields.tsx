@@ -27,7 +27,13 @@ export function EmailDraftFields({ draft }: Props) {
         label={t('assistant.fields.subject')}
         value={subject}
       />
-      <DraftField draft={draft} name="body" label={t('assistant.fields.body')} value={body} />
+      <DraftField
+        draft={draft}
+        name="body"
+        label={t('assistant.fields.body')}
+        value={body}
+        isMultiline
+      />
     </>
   );
 }

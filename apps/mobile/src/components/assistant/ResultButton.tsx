@@ -17,7 +17,7 @@ export function ResultButton({ reference }: Props) {
   return (
     <Button
       variant="secondary"
-      label={t(`assistant.open.${reference.type}`)}
+      label={t(`records.open.${reference.type}`)}
       onPress={() => openRecord(reference)}
     />
   );

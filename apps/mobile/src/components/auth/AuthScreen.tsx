@@ -7,6 +7,7 @@ import { useLocale } from '../../hooks/useLocale';
 import { LANGUAGE_NAMES, LANGUAGES } from '../../i18n/languages';
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';
+import { ChipRow } from '../ChipRow';
 import { FormContent } from '../forms/FormContent';
 
 type Props = { title: string; children: ReactNode };
@@ -34,7 +35,7 @@ export function AuthScreen({ title, children }: Props) {
           {title}
         </AppText>
         {children}
-        <View style={styles.languages}>
+        <ChipRow isCentered>
           {LANGUAGES.map((option) => (
             <Chip
               key={option}
@@ -43,7 +44,7 @@ export function AuthScreen({ title, children }: Props) {
               onPress={() => setLanguagePreference(option)}
             />
           ))}
-        </View>
+        </ChipRow>
       </FormContent>
     </View>
   );
@@ -66,10 +67,4 @@ const styles = StyleSheet.create((theme, runtime) => ({
   },
   logo: { width: 56, height: 56 },
   brandText: { flex: 1 },
-  languages: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: theme.spacing.sm,
-  },
 }));

@@ -2,18 +2,18 @@ import { DealStageChip } from './DealStageChip';
 import type { Deal } from '../../api/types';
 import { useFormatters } from '../../hooks/useLocale';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
-import { useRecord } from '../../hooks/useRecords';
+import { useOtherRecord } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
 import { ListItem } from '../ListItem';
 import { RECORD_ICONS } from '../recordIcons';
 import { Tile } from '../Tile';
 
-type Props = { deal: Deal };
+type Props = { deal: Deal; parentId?: string };
 
-export function DealListItem({ deal }: Props) {
+export function DealListItem({ deal, parentId }: Props) {
   const { formatMoney } = useFormatters();
   const { openRecord } = useRecordNavigation();
-  const company = useRecord('company', deal.companyId);
+  const company = useOtherRecord('company', deal.companyId, parentId);
 
   return (
     <ListItem

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { DealCard } from './DealCard';
 import type { Deal } from '../../api/types';
 import { useSession } from '../../hooks/useAccount';
 import { useFormatters } from '../../hooks/useLocale';
+import { useTheme } from '../../hooks/useTheme';
 import { joinDetails } from '../../i18n/formatters';
 import { sumByCurrency } from '../../lib/deals';
 import { AppText } from '../AppText';
@@ -20,9 +21,9 @@ export function StageColumn({ stage, deals }: Props) {
   const { t } = useTranslation();
   const session = useSession();
   const { formatMoney } = useFormatters();
-  const { spacing, sizes } = useUnistyles().theme;
+  const { spacing, sizes } = useTheme();
   const summary = joinDetails(
-    deals.length === 0 ? t('work.noDeals') : t('work.dealCount', { count: deals.length }),
+    t('work.dealCount', { count: deals.length }),
     ...sumByCurrency(deals).map(({ value, currency }) => formatMoney(value, currency)),
   );
 

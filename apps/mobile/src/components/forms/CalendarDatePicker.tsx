@@ -1,5 +1,6 @@
 import { useDevice } from '../../hooks/useAppServices';
 import { useClock } from '../../hooks/useLocale';
+import { useToast } from '../../hooks/useToast';
 import { combineDateAndTime, getCalendarDate, type CalendarDate } from '../../lib/dates';
 
 type Props = {
@@ -12,6 +13,7 @@ type Props = {
 
 export function CalendarDatePicker({ title, value, onSelect, onClose }: Props) {
   const { DatePicker } = useDevice();
+  const { runWithErrorToast } = useToast();
   const { today, timeZone } = useClock();
 
   return (
@@ -23,7 +25,7 @@ export function CalendarDatePicker({ title, value, onSelect, onClose }: Props) {
       onCancel={onClose}
       onConfirm={(date) => {
         onClose();
-        onSelect(getCalendarDate(date.toISOString(), timeZone));
+        runWithErrorToast(() => onSelect(getCalendarDate(date.toISOString(), timeZone)));
       }}
     />
   );

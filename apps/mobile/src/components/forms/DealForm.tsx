@@ -1,18 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { DateField } from './DateField';
+import { DealTermsFields } from './DealTermsFields';
 import { FormScreen } from './FormScreen';
 import { RecordField } from './RecordField';
-import { SelectField } from './SelectField';
 import { TextInputField } from './TextInputField';
 import { useLocale } from '../../hooks/useLocale';
 import type { RecordFormProps } from '../../hooks/useRecordForm';
 import { formatAmountInput } from '../../lib/amounts';
-import { getDefaultCurrency, listCurrencies } from '../../lib/currencies';
+import { getDefaultCurrency } from '../../lib/currencies';
 import { RECORD_DEFAULTS } from '../../lib/recordDefaults';
-import { createDealSchema, DEAL_STAGES } from '../../lib/recordSchemas';
+import { createDealSchema } from '../../lib/recordSchemas';
 
 export function DealForm({ initialValues, ...screenProps }: RecordFormProps<'deal'>) {
   const { t } = useTranslation();
@@ -36,27 +35,10 @@ export function DealForm({ initialValues, ...screenProps }: RecordFormProps<'dea
         label={t('records.fields.name')}
         autoFocus={!initialValues.name}
       />
-      <SelectField
-        control={control}
-        name="stage"
-        label={t('records.fields.stage')}
-        options={DEAL_STAGES.map((value) => ({ value, label: t(`records.stage.${value}`) }))}
-      />
-      <TextInputField
-        control={control}
-        name="value"
-        label={t('records.fields.value')}
-        inputMode="decimal"
-        placeholder="0"
-      />
-      <SelectField
-        control={control}
-        name="currency"
-        label={t('records.fields.currency')}
-        options={listCurrencies(region).map((value) => ({ value, label: value }))}
-      />
       <RecordField control={control} name="companyId" type="company" />
-      <DateField control={control} name="expectedClose" label={t('records.fields.expectedClose')} />
+      <FormProvider {...form}>
+        <DealTermsFields />
+      </FormProvider>
       <TextInputField control={control} name="notes" label={t('records.fields.notes')} multiline />
     </FormScreen>
   );

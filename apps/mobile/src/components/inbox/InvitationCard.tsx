@@ -38,13 +38,13 @@ export function InvitationCard({ item, invitation }: Props) {
       {addedMeeting ? (
         <Button
           variant="secondary"
-          label={t('inbox.open.meeting')}
+          label={t('records.open.meeting')}
           onPress={() => openRecord({ type: 'meeting', id: addedMeeting.id })}
         />
       ) : (
         <Button
           icon="calendar-outline"
-          label={t('inbox.addMeeting')}
+          label={t('records.add.meeting')}
           onPress={() =>
             openForm('meeting', { initialValues: buildMeetingValues(item, invitation) })
           }

@@ -28,7 +28,7 @@ export function LinkCard({ item }: Props) {
       {link && !isAlertSource && (
         <Button
           variant="secondary"
-          label={t(`inbox.open.${link.type}`)}
+          label={t(`records.open.${link.type}`)}
           onPress={() => openRecord(link)}
         />
       )}

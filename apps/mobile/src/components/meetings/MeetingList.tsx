@@ -36,7 +36,7 @@ export function MeetingList() {
         <FirstSyncGate>
           <StatusMessage
             icon="mic-outline"
-            title={t('meetings.emptyTitle')}
+            title={t('records.empty.meeting')}
             message={t('meetings.emptyMessage')}
           >
             <ConnectCalendarButton />

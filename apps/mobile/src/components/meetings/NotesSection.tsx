@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { TextSheet } from './TextSheet';
 import type { Meeting } from '../../api/types';
 import { useSession } from '../../hooks/useAccount';
 import { notesSchema } from '../../lib/fieldSchemas';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Section } from '../Section';
+import { TextSheet } from '../TextSheet';
 
 type Props = { meeting: Meeting };
 

@@ -26,9 +26,14 @@ export function PreviousMeetingSection({ meeting }: Props) {
               {t(`review.summary.${kind}`)}
             </AppText>
             {lines.map(({ text }, index) => (
-              <AppText key={index} variant="detail">
-                • {text}
-              </AppText>
+              <View key={index} style={styles.line}>
+                <AppText aria-hidden variant="detail">
+                  •
+                </AppText>
+                <AppText variant="detail" style={styles.text}>
+                  {text}
+                </AppText>
+              </View>
             ))}
           </View>
         ))}
@@ -43,4 +48,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.md,
   },
+  line: { flexDirection: 'row', gap: theme.spacing.sm },
+  text: { flex: 1 },
 }));

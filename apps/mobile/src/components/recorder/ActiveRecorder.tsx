@@ -12,6 +12,7 @@ import { RecordingClock } from './RecordingClock';
 import { SpokenLanguageChip } from './SpokenLanguageChip';
 import type { Meeting } from '../../api/types';
 import type { ActiveRecording } from '../../state/recording/recordingStore';
+import { ChipRow } from '../ChipRow';
 import { Notice } from '../Notice';
 
 // The distance from the keyboard to the caret, which leaves room for the "Done" button.
@@ -44,10 +45,10 @@ export function ActiveRecorder({ active, meeting }: Props) {
           <LevelMeter isRunning={isRunning} />
           {meeting && (
             <View style={styles.details}>
-              <View style={styles.chips}>
+              <ChipRow isCentered>
                 <SpokenLanguageChip meeting={meeting} />
                 <ProjectOrDealChip meeting={meeting} />
-              </View>
+              </ChipRow>
               <RecorderNotes meeting={meeting} />
             </View>
           )}
@@ -67,10 +68,4 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: theme.spacing.sm,
   },
   details: { gap: theme.spacing.sm },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: theme.spacing.sm,
-  },
 }));

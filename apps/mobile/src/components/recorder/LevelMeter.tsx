@@ -1,9 +1,10 @@
 import { Canvas, RoundedRect } from '@shopify/react-native-skia';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { useLevelHistory } from '../../hooks/useLevelHistory';
+import { useTheme } from '../../hooks/useTheme';
 
 const BAR_COUNT = 42;
 const BAR_WIDTH = 4;
@@ -12,7 +13,7 @@ const OLDEST_BAR_OPACITY = 0.3;
 type Props = { isRunning: boolean };
 
 export function LevelMeter({ isRunning }: Props) {
-  const { colors } = useUnistyles().theme;
+  const { colors } = useTheme();
   const levels = useLevelHistory(BAR_COUNT, isRunning);
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 

@@ -7,9 +7,9 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAudioDiscardConfirmation } from '../../hooks/useAudioDiscardConfirmation';
 import { useRecording } from '../../hooks/useRecording';
 import { titleSchema } from '../../lib/fieldSchemas';
-import { TextSheet } from '../meetings/TextSheet';
 import { MenuButton } from '../MenuButton';
 import type { MenuAction } from '../MenuSheet';
+import { TextSheet } from '../TextSheet';
 
 type Props = { title: string; meeting: Meeting | undefined };
 

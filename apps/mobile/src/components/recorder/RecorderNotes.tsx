@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Meeting } from '../../api/types';
 import { useRecording } from '../../hooks/useRecording';
+import { useToast } from '../../hooks/useToast';
 import { MAX_NOTES_LENGTH } from '../../lib/fieldSchemas';
 import { InputBox } from '../InputBox';
 
@@ -11,10 +12,23 @@ type Props = { meeting: Meeting };
 export function RecorderNotes({ meeting }: Props) {
   const { t } = useTranslation();
   const { saveNotes, commitNotes } = useRecording();
+  const { runWithErrorToast } = useToast();
   const [typedNotes, setTypedNotes] = useState<string | null>(null);
 
   // Closing the screen with the keyboard open raises no blur event.
-  useEffect(() => commitNotes, [commitNotes]);
+  useEffect(() => () => runWithErrorToast(commitNotes), [commitNotes, runWithErrorToast]);
+
+  function changeNotes(notes: string): void {
+    setTypedNotes(notes);
+    saveNotes(meeting.id, notes);
+  }
+
+  /** typedNotes stays on the screen when it cannot be stored. */
+  function finishTyping(): void {
+    if (typedNotes !== null) saveNotes(meeting.id, typedNotes);
+    commitNotes();
+    setTypedNotes(null);
+  }
 
   return (
     <InputBox
@@ -23,14 +37,8 @@ export function RecorderNotes({ meeting }: Props) {
       placeholder={t('recorder.notesPlaceholder')}
       maxLength={MAX_NOTES_LENGTH}
       value={typedNotes ?? meeting.notes}
-      onChangeText={(notes) => {
-        saveNotes(meeting.id, notes);
-        setTypedNotes(notes);
-      }}
-      onBlur={() => {
-        commitNotes();
-        setTypedNotes(null);
-      }}
+      onChangeText={(notes) => runWithErrorToast(() => changeNotes(notes))}
+      onBlur={() => runWithErrorToast(finishTyping)}
     />
   );
 }

@@ -5,18 +5,18 @@ import { StyleSheet } from 'react-native-unistyles';
 import type { Contact } from '../../api/types';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
-import { useRecord } from '../../hooks/useRecords';
+import { useOtherRecord } from '../../hooks/useRecords';
 import { IconButton } from '../IconButton';
 import { ListItem } from '../ListItem';
 import { Tile } from '../Tile';
 
-type Props = { contact: Contact };
+type Props = { contact: Contact; parentId?: string };
 
-export function ContactListItem({ contact }: Props) {
+export function ContactListItem({ contact, parentId }: Props) {
   const { t } = useTranslation();
   const { openRecord } = useRecordNavigation();
   const openUrl = useOpenUrl();
-  const company = useRecord('company', contact.companyId);
+  const company = useOtherRecord('company', contact.companyId, parentId);
   const { fullName, phone, email } = contact;
 
   return (

@@ -17,6 +17,7 @@ export function DetailList({ reference, header, footer }: Props) {
 
   return (
     <RelatedList
+      parentId={reference.id}
       related={related}
       types={SECTION_TYPES}
       header={header}

@@ -49,7 +49,7 @@ export function FieldRow({ label, value, color, onPress }: Props) {
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create((theme, runtime) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -57,6 +57,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: theme.spacing.lg,
     paddingVertical: theme.spacing.md,
   },
-  label: { width: '32%' },
+  label: { width: theme.sizes.fieldLabel * runtime.fontScale, maxWidth: '50%' },
   value: { flex: 1 },
 }));

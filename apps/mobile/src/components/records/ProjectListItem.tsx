@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Project } from '../../api/types';
 import { useFormatters } from '../../hooks/useLocale';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
-import { useRecord } from '../../hooks/useRecords';
+import { useOtherRecord } from '../../hooks/useRecords';
 import { joinDetails } from '../../i18n/formatters';
 import { Badge } from '../Badge';
 import { ListItem } from '../ListItem';
@@ -12,13 +12,13 @@ import { Tile } from '../Tile';
 
 const STATUS_COLORS = { active: 'accent', paused: 'warning', done: 'success' } as const;
 
-type Props = { project: Project };
+type Props = { project: Project; parentId?: string };
 
-export function ProjectListItem({ project }: Props) {
+export function ProjectListItem({ project, parentId }: Props) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { openRecord } = useRecordNavigation();
-  const company = useRecord('company', project.companyId);
+  const company = useOtherRecord('company', project.companyId, parentId);
   const { status, dueDate } = project;
 
   return (

@@ -6,7 +6,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { RecordListItem } from './RecordListItem';
 import type { LinkableType } from '../../api/types';
 import { useSession } from '../../hooks/useAccount';
-import type { RelatedRecords, RelatedType } from '../../lib/relatedRecords';
+import type { OpenableType } from '../../lib/records';
+import type { RelatedRecords } from '../../lib/relatedRecords';
 import { Button } from '../Button';
 import { ListItem } from '../ListItem';
 import { SectionedList, type ListSection } from '../SectionedList';
@@ -15,30 +16,31 @@ import { SectionedList, type ListSection } from '../SectionedList';
 const COLLAPSED_ROW_COUNT = 5;
 const SHOW_ALL_ROW_ID = 'show-all';
 
-type Row = { type: RelatedType; id: string };
+type Row = { type: OpenableType; id: string };
 
 type Props = {
+  parentId: string;
   related: RelatedRecords;
   /** The sections to show, in order. */
-  types: readonly RelatedType[];
+  types: readonly OpenableType[];
   header: ReactElement;
   footer: ReactElement;
   onAdd: (type: LinkableType) => void;
 };
 
 /** The body of a Hub or Record Detail: one section of related records for each of types. */
-export function RelatedList({ related, types, header, footer, onAdd }: Props) {
+export function RelatedList({ parentId, related, types, header, footer, onAdd }: Props) {
   const { t } = useTranslation();
   const session = useSession();
-  const [expandedTypes, setExpandedTypes] = useState<RelatedType[]>([]);
+  const [expandedTypes, setExpandedTypes] = useState<OpenableType[]>([]);
 
-  function buildRows(type: RelatedType): Row[] {
+  function buildRows(type: OpenableType): Row[] {
     const rows = related[type].map(({ id }) => ({ type, id }));
     if (rows.length <= COLLAPSED_ROW_COUNT || expandedTypes.includes(type)) return rows;
     return [...rows.slice(0, COLLAPSED_ROW_COUNT), { type, id: SHOW_ALL_ROW_ID }];
   }
 
-  function buildSection(type: RelatedType): ListSection<Row> {
+  function buildSection(type: OpenableType): ListSection<Row> {
     const title = t(type === 'company' ? 'records.type.company' : `records.types.${type}`);
     const section = { key: `related-${type}`, title, items: buildRows(type) };
     // The user can add neither an inbox item nor a second company.
@@ -55,7 +57,7 @@ export function RelatedList({ related, types, header, footer, onAdd }: Props) {
   }
 
   function renderRow({ type, id }: Row): ReactElement {
-    if (id !== SHOW_ALL_ROW_ID) return <RecordListItem type={type} id={id} />;
+    if (id !== SHOW_ALL_ROW_ID) return <RecordListItem type={type} id={id} parentId={parentId} />;
     return (
       <Button
         variant="text"

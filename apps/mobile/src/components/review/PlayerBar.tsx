@@ -2,11 +2,12 @@ import Slider from '@react-native-community/slider';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 import { useStore } from 'zustand';
 
 import { PlaybackRateChip } from './PlaybackRateChip';
 import type { Playback } from '../../hooks/usePlayback';
+import { useTheme } from '../../hooks/useTheme';
 import { formatElapsedTime } from '../../i18n/formatters';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -18,7 +19,7 @@ type Props = { playback: Playback; durationMs: number };
 
 export function PlayerBar({ playback, durationMs }: Props) {
   const { t } = useTranslation();
-  const { colors, sizes } = useUnistyles().theme;
+  const { colors, sizes } = useTheme();
   const { status, positionMs, rate, pause, seekTo, setRate } = useStore(playback.store);
   const [dragPositionMs, setDragPositionMs] = useState<number | null>(null);
   const isPaused = status === 'paused';

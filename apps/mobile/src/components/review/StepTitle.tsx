@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { NextStep } from '../../api/types';
 import type { StepReview } from '../../hooks/useStepReview';
+import { useToast } from '../../hooks/useToast';
 import { MAX_TITLE_LENGTH } from '../../lib/fieldSchemas';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -14,6 +15,7 @@ type Props = { step: NextStep; review: StepReview };
 /** Turns into an input when tapped. */
 export function StepTitle({ step, review }: Props) {
   const { t } = useTranslation();
+  const { runWithErrorToast } = useToast();
   const draft = review.titleDrafts[step.id];
 
   if (draft === undefined) {
@@ -39,7 +41,7 @@ export function StepTitle({ step, review }: Props) {
       returnKeyType="done"
       autoFocus
       onChangeText={(title) => review.editTitle(step, title)}
-      onBlur={() => review.saveTitle(step)}
+      onBlur={() => runWithErrorToast(() => review.saveTitle(step))}
     />
   );
 }

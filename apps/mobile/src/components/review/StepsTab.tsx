@@ -10,8 +10,8 @@ import { titleSchema } from '../../lib/fieldSchemas';
 import { Button } from '../Button';
 import { CardList } from '../CardList';
 import { FormContent } from '../forms/FormContent';
-import { TextSheet } from '../meetings/TextSheet';
 import { StatusMessage } from '../StatusMessage';
+import { TextSheet } from '../TextSheet';
 
 type Props = { meetingId: string; review: StepReview; onPlay: (startMs: number) => void };
 

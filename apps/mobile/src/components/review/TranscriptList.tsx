@@ -9,7 +9,7 @@ import { useSession } from '../../hooks/useAccount';
 import type { Playback } from '../../hooks/usePlayback';
 import { findSegmentIndex, segmentTextSchema, type Segment } from '../../lib/transcripts';
 import { RecordPicker } from '../forms/RecordPicker';
-import { TextSheet } from '../meetings/TextSheet';
+import { TextSheet } from '../TextSheet';
 import { VirtualList } from '../VirtualList';
 
 type Props = {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Task } from '../../api/types';
 import { useClock, useFormatters } from '../../hooks/useLocale';
 import { useRecordNavigation } from '../../hooks/useRecordNavigation';
-import { useRecord } from '../../hooks/useRecords';
+import { useOtherRecord } from '../../hooks/useRecords';
 import { useToggleTask } from '../../hooks/useToggleTask';
 import { describeTaskDeadline } from '../../i18n/deadlines';
 import { joinDetails } from '../../i18n/formatters';
@@ -13,17 +13,17 @@ import { Icon } from '../Icon';
 import { ListItem } from '../ListItem';
 import { SwipeableRow } from '../SwipeableRow';
 
-type Props = { task: Task };
+type Props = { task: Task; parentId?: string };
 
-export function TaskListItem({ task }: Props) {
+export function TaskListItem({ task, parentId }: Props) {
   const { t } = useTranslation();
   const clock = useClock();
   const formatters = useFormatters();
   const { openRecord } = useRecordNavigation();
   const toggleTask = useToggleTask();
-  const project = useRecord('project', task.projectId);
-  const deal = useRecord('deal', task.dealId);
-  const assignee = useRecord('contact', task.assigneeContactId);
+  const project = useOtherRecord('project', task.projectId, parentId);
+  const deal = useOtherRecord('deal', task.dealId, parentId);
+  const assignee = useOtherRecord('contact', task.assigneeContactId, parentId);
   const isDone = task.status === 'done';
 
   return (

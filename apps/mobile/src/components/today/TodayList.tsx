@@ -41,8 +41,8 @@ export function TodayList() {
 
   // The initial values make the new task appear in the section that it was added from.
   const buildAddAction = (sectionTitle: string, initialValues: Partial<Task>) => ({
-    label: t('tasks.add'),
-    accessibilityLabel: `${t('tasks.add')}: ${sectionTitle}`,
+    label: t('records.add.task'),
+    accessibilityLabel: `${t('records.add.task')}: ${sectionTitle}`,
     onPress: () => openForm('task', { initialValues }),
   });
 

@@ -40,7 +40,7 @@ export function WorkEmptyState({ type, onClearFilters }: Props) {
         <Button label={t(`records.add.${type}`)} onPress={() => openForm(type)} />
         {type === 'contact' && (
           <Button
-            label={t('work.importContacts')}
+            label={t('contactImport.title')}
             variant="secondary"
             onPress={() => navigation.navigate('ContactImport')}
           />

@@ -9,19 +9,24 @@ import { ChipRow } from '../ChipRow';
 
 export const WORK_TYPES: WorkType[] = ['project', 'task', 'deal', 'company', 'contact'];
 
+// The start of the next chip shows that the row scrolls further.
+const NEXT_CHIP_VISIBLE_WIDTH = 40;
+
 type Props = { value: WorkType; onChange: (type: WorkType) => void };
 
 export function WorkTypeTabs({ value, onChange }: Props) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const scrollRef = useRef<ScrollView>(null);
-  const [chipCenters, setChipCenters] = useState<Partial<Record<WorkType, number>>>({});
-  const selectedCenter = chipCenters[value] ?? 0;
+  const [chipEndOffsets, setChipEndOffsets] = useState<Partial<Record<WorkType, number>>>({});
+  const selectedEndOffset = chipEndOffsets[value] ?? 0;
 
   // The five chips are wider than a phone, and a link can select one that is out of view.
   useEffect(() => {
-    scrollRef.current?.scrollTo({ x: Math.max(0, selectedCenter - width / 2) });
-  }, [selectedCenter, width]);
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedEndOffset + NEXT_CHIP_VISIBLE_WIDTH - width),
+    });
+  }, [selectedEndOffset, width]);
 
   return (
     <View role="tablist" style={styles.tabs}>
@@ -30,7 +35,7 @@ export function WorkTypeTabs({ value, onChange }: Props) {
           <View
             key={type}
             onLayout={({ nativeEvent: { layout } }) =>
-              setChipCenters((centers) => ({ ...centers, [type]: layout.x + layout.width / 2 }))
+              setChipEndOffsets((offsets) => ({ ...offsets, [type]: layout.x + layout.width }))
             }
           >
             <Chip

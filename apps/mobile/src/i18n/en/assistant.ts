@@ -45,11 +45,6 @@ export const assistant = {
     send_email: 'Sent',
     update_deal: 'Updated',
   },
-  open: {
-    task: 'Open task',
-    meeting: 'Open meeting',
-    deal: 'Open deal',
-  },
   confirm: 'Confirm',
   editTitle: 'Edit draft',
   sendAgain: 'Send again',

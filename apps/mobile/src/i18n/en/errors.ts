@@ -1,5 +1,6 @@
 export const errors = {
   offline: "You're offline. Check your connection and try again.",
+  storage: "We couldn't save this. Free up space on your phone and try again.",
   unknown: 'Something went wrong. Please try again.',
   codes: {
     invalid_credentials: 'Wrong e-mail or password.',

@@ -8,5 +8,6 @@ export const forms = {
   time: 'Time',
   searchOrCreate: 'Search, or type a new name',
   createNamed: 'Create “{{name}}”',
+  removeNamed: 'Remove {{name}}',
   noOptions: 'Nothing here yet. Type a name to create one.',
 };

@@ -26,12 +26,6 @@ export const inbox = {
   createTask: 'Create task',
   invitation: 'Invitation',
   allDay: 'All day',
-  addMeeting: 'Add meeting',
-  open: {
-    meeting: 'Open meeting',
-    deal: 'Open deal',
-    project: 'Open project',
-  },
   link: {
     choose: 'Choose link',
     change: 'Linked to {{name}}. Change link',

@@ -10,7 +10,6 @@ export const meetings = {
   seeAll: 'See all ({{meetingCount}})',
   seeFewer: 'See fewer',
   noUpcoming: 'Nothing scheduled',
-  emptyTitle: 'No meetings yet',
   emptyMessage: 'Record a conversation to get its transcript, summary and next steps.',
   status: {
     scheduled: 'Scheduled',
@@ -85,6 +84,6 @@ export const meetings = {
   brief: {
     lastMeeting: 'Last meeting',
     openTasks: 'Open tasks',
-    showMore: 'Show more',
+    showMore: 'See more',
   },
 };

@@ -32,6 +32,12 @@ export const records = {
     contact: 'Edit contact',
     meeting: 'Edit meeting',
   },
+  open: {
+    project: 'Open project',
+    task: 'Open task',
+    meeting: 'Open meeting',
+    deal: 'Open deal',
+  },
   fields: {
     name: 'Name',
     fullName: 'Full name',
@@ -158,5 +164,5 @@ export const records = {
     contact: 'No contacts yet',
     meeting: 'No meetings yet',
   },
-  showAll: 'Show all ({{count}})',
+  showAll: 'See all ({{count}})',
 };

@@ -1,5 +1,4 @@
 export const tasks = {
-  add: 'Add task',
   markDone: 'Done',
   reopen: 'Reopen',
   completed: 'Task completed',

@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const errors: typeof en.errors = {
   offline: 'No tienes conexión. Revisa la red e inténtalo de nuevo.',
+  storage: 'No se pudo guardar. Libera espacio en el teléfono e inténtalo de nuevo.',
   unknown: 'Algo salió mal. Inténtalo de nuevo.',
   codes: {
     invalid_credentials: 'Correo o contraseña incorrectos.',

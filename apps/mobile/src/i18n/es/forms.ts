@@ -8,7 +8,8 @@ export const forms: typeof en.forms = {
   clearField: 'Borrar {{label}}',
   date: 'Fecha',
   time: 'Hora',
-  searchOrCreate: 'Busca o escribe un nombre nuevo',
+  searchOrCreate: 'Busca o crea por nombre',
   createNamed: 'Crear «{{name}}»',
+  removeNamed: 'Quitar {{name}}',
   noOptions: 'Aún no hay nada. Escribe un nombre para crearlo.',
 };

@@ -6,6 +6,6 @@ export const hub: typeof en.hub = {
   openDeals: 'Negocios abiertos',
   openTasks: 'Tareas abiertas',
   nextMeeting: 'Próxima reunión',
-  noMeeting: 'No hay',
+  noMeeting: 'Ninguna',
   recentActivity: 'Actividad reciente',
 };

@@ -3,7 +3,7 @@ import type * as en from '../en';
 export const inbox: typeof en.inbox = {
   filters: {
     all: 'Todo',
-    unread: 'No leídos',
+    unread: 'Sin leer',
     archived: 'Archivados',
   },
   tabLabel_one: 'Bandeja, {{count}} sin leer',
@@ -28,12 +28,6 @@ export const inbox: typeof en.inbox = {
   createTask: 'Crear tarea',
   invitation: 'Invitación',
   allDay: 'Todo el día',
-  addMeeting: 'Añadir reunión',
-  open: {
-    meeting: 'Abrir reunión',
-    deal: 'Abrir negocio',
-    project: 'Abrir proyecto',
-  },
   link: {
     choose: 'Elegir vínculo',
     change: 'Vinculado a {{name}}. Cambiar vínculo',

@@ -12,7 +12,6 @@ export const meetings: typeof en.meetings = {
   seeAll: 'Ver todas ({{meetingCount}})',
   seeFewer: 'Ver menos',
   noUpcoming: 'Nada programado',
-  emptyTitle: 'Aún no hay reuniones',
   emptyMessage: 'Graba una conversación para recibir su transcripción, resumen y próximos pasos.',
   status: {
     scheduled: 'Programada',
@@ -87,6 +86,6 @@ export const meetings: typeof en.meetings = {
   brief: {
     lastMeeting: 'Última reunión',
     openTasks: 'Tareas abiertas',
-    showMore: 'Mostrar más',
+    showMore: 'Ver más',
   },
 };

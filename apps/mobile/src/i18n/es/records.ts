@@ -34,6 +34,12 @@ export const records: typeof en.records = {
     contact: 'Editar contacto',
     meeting: 'Editar reunión',
   },
+  open: {
+    project: 'Abrir proyecto',
+    task: 'Abrir tarea',
+    meeting: 'Abrir reunión',
+    deal: 'Abrir negocio',
+  },
   fields: {
     name: 'Nombre',
     fullName: 'Nombre completo',
@@ -41,7 +47,7 @@ export const records: typeof en.records = {
     notes: 'Notas',
     status: 'Estado',
     priority: 'Prioridad',
-    dueDate: 'Fecha límite',
+    dueDate: 'Plazo',
     assignee: 'Responsable',
     stage: 'Etapa',
     value: 'Importe',

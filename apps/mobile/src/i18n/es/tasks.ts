@@ -1,7 +1,6 @@
 import type * as en from '../en';
 
 export const tasks: typeof en.tasks = {
-  add: 'Añadir tarea',
   markDone: 'Completar',
   reopen: 'Reabrir',
   completed: 'Tarea completada',

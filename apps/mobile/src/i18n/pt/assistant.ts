@@ -43,14 +43,9 @@ export const assistant: typeof en.assistant = {
   },
   outcomes: {
     create_task: 'Criada',
-    create_meeting: 'Marcada',
+    create_meeting: 'Agendada',
     send_email: 'Enviado',
     update_deal: 'Atualizado',
-  },
-  open: {
-    task: 'Abrir tarefa',
-    meeting: 'Abrir reunião',
-    deal: 'Abrir negócio',
   },
   confirm: 'Confirmar',
   editTitle: 'Editar rascunho',

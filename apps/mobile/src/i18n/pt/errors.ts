@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const errors: typeof en.errors = {
   offline: 'Você está sem conexão. Verifique a rede e tente de novo.',
+  storage: 'Não foi possível salvar. Libere espaço no celular e tente de novo.',
   unknown: 'Algo deu errado. Tente de novo.',
   codes: {
     invalid_credentials: 'E-mail ou senha incorretos.',

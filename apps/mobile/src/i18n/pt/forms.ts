@@ -8,7 +8,8 @@ export const forms: typeof en.forms = {
   clearField: 'Limpar {{label}}',
   date: 'Data',
   time: 'Hora',
-  searchOrCreate: 'Busque ou digite um novo nome',
+  searchOrCreate: 'Busque ou crie pelo nome',
   createNamed: 'Criar “{{name}}”',
+  removeNamed: 'Remover {{name}}',
   noOptions: 'Ainda não há nada aqui. Digite um nome para criar.',
 };

@@ -6,6 +6,6 @@ export const hub: typeof en.hub = {
   openDeals: 'Negócios abertos',
   openTasks: 'Tarefas abertas',
   nextMeeting: 'Próxima reunião',
-  noMeeting: 'Não há',
+  noMeeting: 'Nenhuma',
   recentActivity: 'Atividade recente',
 };

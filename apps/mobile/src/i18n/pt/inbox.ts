@@ -28,12 +28,6 @@ export const inbox: typeof en.inbox = {
   createTask: 'Criar tarefa',
   invitation: 'Convite',
   allDay: 'Dia inteiro',
-  addMeeting: 'Adicionar reunião',
-  open: {
-    meeting: 'Abrir reunião',
-    deal: 'Abrir negócio',
-    project: 'Abrir projeto',
-  },
   link: {
     choose: 'Escolher vínculo',
     change: 'Vinculado a {{name}}. Mudar vínculo',

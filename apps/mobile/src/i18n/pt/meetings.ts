@@ -12,7 +12,6 @@ export const meetings: typeof en.meetings = {
   seeAll: 'Ver todas ({{meetingCount}})',
   seeFewer: 'Ver menos',
   noUpcoming: 'Nada agendado',
-  emptyTitle: 'Nenhuma reunião ainda',
   emptyMessage: 'Grave uma conversa para receber a transcrição, o resumo e os próximos passos.',
   status: {
     scheduled: 'Agendada',
@@ -87,6 +86,6 @@ export const meetings: typeof en.meetings = {
   brief: {
     lastMeeting: 'Última reunião',
     openTasks: 'Tarefas abertas',
-    showMore: 'Mostrar mais',
+    showMore: 'Ver mais',
   },
 };

@@ -34,6 +34,12 @@ export const records: typeof en.records = {
     contact: 'Editar contato',
     meeting: 'Editar reunião',
   },
+  open: {
+    project: 'Abrir projeto',
+    task: 'Abrir tarefa',
+    meeting: 'Abrir reunião',
+    deal: 'Abrir negócio',
+  },
   fields: {
     name: 'Nome',
     fullName: 'Nome completo',

@@ -8,7 +8,7 @@ export const reminders: typeof en.reminders = {
   leadTimeOption: '{{duration}} antes',
   denied: 'As notificações do Minuta estão desativadas. Permita nos ajustes do celular.',
   meeting: 'Começa em {{duration}} · {{time}}',
-  meetingWithBot: 'Começa em {{duration}}. Admita o bot do Minuta quando ele pedir para entrar.',
-  botJoining: 'O bot do Minuta está entrando. Admita-o para que ele possa gravar.',
+  meetingWithBot: 'Começa em {{duration}}. Autorize a entrada do bot do Minuta quando ele pedir.',
+  botJoining: 'O bot do Minuta está entrando. Autorize a entrada para que ele possa gravar.',
   task: 'Esta tarefa vence agora.',
 };

@@ -15,7 +15,7 @@ export const settings: typeof en.settings = {
     title: 'Alterar senha',
     current: 'Senha atual',
     new: 'Nova senha',
-    otherDevices: 'Seus outros aparelhos sairão da conta.',
+    otherDevices: 'Seus outros dispositivos sairão da conta.',
     changed: 'Senha alterada.',
   },
   signOut: {
@@ -34,7 +34,7 @@ export const settings: typeof en.settings = {
     warning: 'Isso exclui {{email}} e tudo o que há na conta. Não é possível desfazer.',
     records: 'Projetos, tarefas, negócios, empresas e contatos',
     meetings: 'Reuniões, gravações, transcrições e notas',
-    inbox: 'Sua entrada no Minuta. Os e-mails da sua caixa de correio continuam lá.',
+    inbox: 'Sua entrada no Minuta. As mensagens da sua conta de e-mail continuam lá.',
     phone: 'Tudo da conta neste celular, inclusive alterações e gravações não enviadas',
     submit: 'Excluir minha conta',
   },

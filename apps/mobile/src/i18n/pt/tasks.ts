@@ -1,7 +1,6 @@
 import type * as en from '../en';
 
 export const tasks: typeof en.tasks = {
-  add: 'Adicionar tarefa',
   markDone: 'Concluir',
   reopen: 'Reabrir',
   completed: 'Tarefa concluída',

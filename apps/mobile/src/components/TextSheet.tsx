@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { z } from 'zod';
 
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
-import { useFormSubmit } from '../../hooks/useFormSubmit';
-import { Button } from '../Button';
-import { TextInputField } from '../forms/TextInputField';
-import { Sheet } from '../Sheet';
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { useDiscardConfirmation } from '../hooks/useDiscardGuard';
+import { useFormSubmit } from '../hooks/useFormSubmit';
+import { TextInputField } from './forms/TextInputField';
+import { Sheet } from './Sheet';
 
 type Props = {
   title: string;
@@ -38,7 +39,7 @@ export function TextSheet({
     resolver: zodResolver(z.object({ text: schema })),
     defaultValues: { text: initialText },
   });
-  const { submitForm } = useFormSubmit(form, ({ text }) => {
+  const { submitForm, errorMessage } = useFormSubmit(form, ({ text }) => {
     if (text !== initialText) onSave(text);
     onClose();
   });
@@ -59,6 +60,7 @@ export function TextSheet({
           {...(!isMultiline && { returnKeyType: 'done', onSubmitEditing: submitForm })}
         />
       </ScrollView>
+      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
       <Button label={t('common.save')} onPress={submitForm} />
     </Sheet>
   );

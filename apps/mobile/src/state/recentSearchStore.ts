@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { KeyValueStorage } from '../device/storage';
 import type { SearchHit } from '../lib/searchIndex';
-import { createStoredValue } from '../lib/storedValues';
+import { createStoredValue, ignoreStorageError } from '../lib/storedValues';
 import { splitSearchTerms } from '../lib/text';
 import { CACHE_NAMESPACE } from '../sync/recordCache';
 
@@ -42,6 +42,6 @@ export function createRecentSearchStore(storage: KeyValueStorage): StoreApi<Rece
     },
     clearSearches: () => set({ searches: [] }),
   }));
-  store.subscribe(({ searches }) => storedSearches.write(searches));
+  store.subscribe(({ searches }) => ignoreStorageError(() => storedSearches.write(searches)));
   return store;
 }

@@ -4,7 +4,7 @@ import { readResponse } from '../api/client';
 import { ApiError, isPermanentError, NetworkError } from '../api/errors';
 import { sortItems } from '../lib/collections';
 import { createRetryingRunner } from '../lib/retry';
-import { createStoredCollection } from '../lib/storedValues';
+import { createStoredCollection, ignoreStorageError } from '../lib/storedValues';
 
 type Options = UploadContext & {
   /** Returns the title for a meeting whose own creation never reached the server. */
@@ -32,7 +32,8 @@ export function startUploadQueue(options: Options): UploadQueue {
   const getNextUpload = () => findNextUpload(listUploads(), session.store.getState().mutations);
 
   function saveUpload(upload: Upload): void {
-    storedUploads.write(upload.id, upload);
+    // With full storage the upload must still run, because it frees the file's space.
+    ignoreStorageError(() => storedUploads.write(upload.id, upload));
     uploadsById.set(upload.id, upload);
     onChange(listUploads());
   }

@@ -20,7 +20,7 @@ async function recordNow(device = createTestDevice()) {
   return app;
 }
 
-async function getServerMeeting(account: TestAccount) {
+async function findSyncedMeeting(account: TestAccount) {
   await waitForEmptyQueue();
   const [meeting] = await listServerRecords(account, 'meeting');
   return meeting;
@@ -50,7 +50,7 @@ describe('when the microphone is denied (acceptance check 3)', () => {
     const { account, device } = await recordWithoutPermission();
 
     expect(device.microphone.prepareRecorder).not.toHaveBeenCalled();
-    expect(await getServerMeeting(account)).toBeUndefined();
+    expect(await findSyncedMeeting(account)).toBeUndefined();
   });
 });
 
@@ -61,7 +61,7 @@ it('leads from Stop to processing (acceptance check 4)', async () => {
 
   // The worker can finish before the first poll.
   await waitFor(async () =>
-    expect((await getServerMeeting(account))?.status).toMatch(/processing|ready/),
+    expect((await findSyncedMeeting(account))?.status).toMatch(/processing|ready/),
   );
 });
 
@@ -143,7 +143,7 @@ describe('while recording', () => {
     await enterText('Notes', 'Budget is 40k');
     await pressButton('Stop');
 
-    expect(await getServerMeeting(account)).toMatchObject({ notes: 'Budget is 40k' });
+    expect(await findSyncedMeeting(account)).toMatchObject({ notes: 'Budget is 40k' });
   });
 
   it('saves the spoken language', async () => {
@@ -152,7 +152,7 @@ describe('while recording', () => {
     await pressButton(/Spoken language/);
     await pressControl('radio', 'Português');
 
-    expect(await getServerMeeting(account)).toMatchObject({ language: 'pt' });
+    expect(await findSyncedMeeting(account)).toMatchObject({ language: 'pt' });
   });
 
   it('links a new project', async () => {
@@ -162,7 +162,7 @@ describe('while recording', () => {
     await enterText('Search, or type a new name', 'Alder renewal');
     await pressButton('Create “Alder renewal”');
 
-    expect(await getServerMeeting(account)).toMatchObject({ projectId: expect.any(String) });
+    expect(await findSyncedMeeting(account)).toMatchObject({ projectId: expect.any(String) });
   });
 
   it('renames the meeting', async () => {

@@ -242,3 +242,15 @@ describe('importing', () => {
     expect(refusal).toBe(expectedRefusal);
   });
 });
+
+it('stops and queues the upload when the storage is full', async () => {
+  const { recording, session, getState } = await startRecording();
+  recording.saveNotes(getState().active!.meetingId, 'Budget is 40k');
+  jest.spyOn(session.storage, 'set').mockImplementation(() => {
+    throw new Error('ENOSPC');
+  });
+
+  await recording.stopRecording();
+
+  expect(getState()).toMatchObject({ active: null, uploads: [{ state: 'queued' }] });
+});

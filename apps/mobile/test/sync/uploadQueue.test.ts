@@ -17,7 +17,7 @@ const FIRST_CHUNK_BYTES = 64 * 1024;
 const CONTENT = randomBytes(5 * FIRST_CHUNK_BYTES);
 const STARTS_AT = '2027-01-08T10:00:00.000Z';
 
-function createMeeting({ session }: RecordingClient, title = 'Pricing call'): string {
+function enqueueMeeting({ session }: RecordingClient, title = 'Pricing call'): string {
   return session.createRecord('meeting', { title, startsAt: STARTS_AT });
 }
 
@@ -33,7 +33,7 @@ async function recordOffline(title?: string) {
   const client = await openRecordingClient();
   const { network, audioFiles } = client.device;
   network.setOnline(false);
-  const meetingId = createMeeting(client, title);
+  const meetingId = enqueueMeeting(client, title);
   await recordContent(client, meetingId);
   return {
     ...client,
@@ -97,7 +97,7 @@ it('resumes after a lost reply', async () => {
 
 it('stores the audio once when the last reply is lost', async () => {
   const client = await openRecordingClient();
-  const meetingId = createMeeting(client);
+  const meetingId = enqueueMeeting(client);
   client.device.network.dropReplyOnce(`POST /meetings/${meetingId}/audio`);
   await client.recording.startRecording(meetingId);
 
@@ -144,7 +144,7 @@ it('keeps chunks small on a slow link', async () => {
 
 it('sends a chunk again after a checksum mismatch', async () => {
   const client = await openRecordingClient();
-  const meetingId = createMeeting(client);
+  const meetingId = enqueueMeeting(client);
   const { readChunk } = client.device.audioFiles;
   jest.spyOn(client.device.audioFiles, 'readChunk').mockImplementationOnce(async (...range) => ({
     ...(await readChunk(...range)),

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createStoredValue } from '../../lib/storedValues';
+import { createStoredValue, ignoreStorageError } from '../../lib/storedValues';
 import { requestDrafts } from '../../sync/draftRequests';
 import type { Session } from '../../sync/session';
 
@@ -30,7 +30,7 @@ export function createComposerStore(session: Session, generateId: () => string):
     isNotUnderstood: false,
     setText(text) {
       const message = { text, requestId: generateId() };
-      storedMessage.write(message);
+      ignoreStorageError(() => storedMessage.write(message));
       set({ ...message, isNotUnderstood: get().isNotUnderstood && text !== '' });
     },
     appendText(text) {

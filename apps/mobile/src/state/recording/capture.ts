@@ -8,6 +8,7 @@ import type { RecordingContext } from './recordingContext';
 import { getElapsedMs } from './recordingStore';
 import { MAX_RECORDING_MS } from '../../lib/recordingLimits';
 import { formatRecordedAt, getMeetingDurationMin } from '../../lib/recordingTimes';
+import { ignoreStorageError } from '../../lib/storedValues';
 
 // The native timer and the phone's clock do not start at exactly the same instant.
 const LIMIT_TOLERANCE_MS = 5000;
@@ -69,7 +70,8 @@ export async function startCapture(
   async function closeRecorder(): Promise<void> {
     isOpen = false;
     monitor.stopMonitoring();
-    notesDraft.commitNotes();
+    // Stop must work with full storage. The draft then stays stored for the next launch.
+    ignoreStorageError(notesDraft.commitNotes);
     // The audio that was written so far is valid even when closing the file fails.
     await recorder.stop().catch(() => undefined);
   }
@@ -84,7 +86,7 @@ export async function startCapture(
     const durationMin = getMeetingDurationMin(measureDurationMs());
     await closeRecorder();
     if (!existingMeetingId && findMeeting()) {
-      session.updateRecord('meeting', meetingId, { durationMin });
+      ignoreStorageError(() => session.updateRecord('meeting', meetingId, { durationMin }));
     }
     uploadQueue.enqueueUpload(source);
     store.setState({ active: null });

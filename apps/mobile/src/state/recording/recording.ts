@@ -4,6 +4,7 @@ import { createNotesDraft, type NotesDraft } from './notesDraft';
 import { resetMeetingStatus } from './recordedMeetings';
 import type { RecordingContext } from './recordingContext';
 import { createRecordingStore, type RecordingStore, type StartFailure } from './recordingStore';
+import { ignoreStorageError } from '../../lib/storedValues';
 import type { Session } from '../../sync/session';
 import { startUploadQueue } from '../../sync/uploadQueue';
 import type { Upload } from '../../sync/uploads';
@@ -66,7 +67,7 @@ export function createRecording(session: Session, environment: AppEnvironment): 
   }
 
   // Queues what was typed before the app was killed.
-  notesDraft.commitNotes();
+  ignoreStorageError(notesDraft.commitNotes);
   session.signal.addEventListener('abort', () => void capture?.stop());
 
   return {

@@ -2,10 +2,11 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
-import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '../components/Button';
 import { Sheet } from '../components/Sheet';
+import { useTheme } from '../hooks/useTheme';
 
 /** A picker is open for as long as it is mounted. */
 export type DatePickerProps = {
@@ -40,7 +41,7 @@ function IosDatePicker({
   onCancel,
 }: DatePickerProps) {
   const { t, i18n } = useTranslation();
-  const { theme } = useUnistyles();
+  const { colors } = useTheme();
   const [value, setValue] = useState(initialValue);
 
   return (
@@ -52,7 +53,7 @@ function IosDatePicker({
           value={value}
           timeZoneName={timeZone}
           locale={i18n.language}
-          accentColor={theme.colors.accent}
+          accentColor={colors.accent}
           onValueChange={(_event, newValue) => setValue(newValue)}
         />
       </View>

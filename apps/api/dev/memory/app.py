@@ -9,11 +9,13 @@ from minuta.config import Settings
 from minuta.errors import ApiError
 from minuta.logs import register_request_logging
 from minuta.routes.error_handlers import register_error_handlers
+from minuta.routes.json_body import register_json_loader
 
 
 def create_memory_app(settings: Settings) -> Flask:
     app = Flask(__name__)
     register_request_logging(app)
+    register_json_loader()
     register_error_handlers(app)
     CORS(app, origins=settings.allowed_origins, expose_headers=["Date"])
     app.before_request(_refuse_unknown_route)

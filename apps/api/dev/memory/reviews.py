@@ -32,7 +32,14 @@ def save_fixed_review(account: Account, meeting: Meeting) -> None:
     result = build_review_result(segments, language, recorded_at, account.user.region)
     _save_transcript(account, meeting, result)
     _save_notes(account, meeting, result)
-    account.update_record(meeting, {"status": MeetingStatus.READY, "transcript_revision": 1})
+    meeting_fields = {
+        "status": MeetingStatus.READY,
+        "transcript_revision": 1,
+        # The file does not exist, but the app offers to record any meeting without audioPath.
+        "audio_path": "fixed.aac",
+        "audio_duration_ms": segments[-1].end_ms,
+    }
+    account.update_record(meeting, meeting_fields)
     account.emit_event("meeting.status", {"id": str(meeting.id), "status": meeting.status})
 
 

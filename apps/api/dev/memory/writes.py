@@ -5,6 +5,7 @@ from minuta.models.base import SyncedRecord
 from minuta.models.contact import Contact
 from minuta.models.deal import Deal
 from minuta.models.inbox_item import InboxItem, LinkedType
+from minuta.models.link import Link
 from minuta.models.meeting import Meeting
 from minuta.models.next_step import NextStep, NextStepState
 from minuta.models.task import Task
@@ -19,6 +20,8 @@ from minuta.services.tasks import add_derived_fields, inherit_step_fields
 def create_record(account: Account, model: type[RecordT], fields: Fields) -> RecordT:
     if model is Deal:
         fields = {"currency": get_default_currency(account.user.region), **fields}
+    if model is Link and (link := _find_link(account, fields)):
+        return account.get_record(model, link.id)
     if step_id := fields.get("source_step_id"):
         step = account.get_record(NextStep, step_id)
         fields = inherit_step_fields(step, account.get_record(Meeting, step.meeting_id), fields)
@@ -32,6 +35,12 @@ def update_record(account: Account, record: RecordT, fields: Fields) -> RecordT:
     if isinstance(record, Meeting) and status and not is_transition_allowed(record, status):
         del values["status"]
     return account.update_record(record, values)
+
+
+def _find_link(account: Account, fields: Fields) -> Link | None:
+    record_ids = {fields["from_id"], fields["to_id"]}
+    links = account.list_records(Link)
+    return next((link for link in links if {link.from_id, link.to_id} == record_ids), None)
 
 
 def _convert_to_columns(account: Account, model: type[SyncedRecord], fields: Fields) -> Fields:

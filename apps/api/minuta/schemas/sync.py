@@ -70,6 +70,10 @@ class ChangeSchema(ResponseSchema):
     version = fields.Integer()
     record = AnyRecord()
 
+    def get_attribute(self, obj: Any, attr: str, default: Any) -> Any:
+        # As in RecordSchema, this avoids the default's slow lookup.
+        return getattr(obj, attr)
+
 
 class FeedPageSchema(ResponseSchema):
     changes = fields.List(fields.Nested(ChangeSchema))

@@ -8,10 +8,11 @@ from uuid import UUID
 
 from sqlalchemy import Uuid, any_, cast, select
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import defer
 
 from minuta.errors import NotFoundError, RecordDeletedError
 from minuta.extensions import db
-from minuta.models.base import Base, RecordType, SyncedRecord
+from minuta.models.base import Base, EditableRecord, RecordType, SyncedRecord
 from minuta.models.change import Change
 
 RecordT = TypeVar("RecordT", bound=SyncedRecord)
@@ -60,7 +61,11 @@ def load_records(model: type[RecordT], record_ids: Sequence[UUID]) -> Sequence[R
     """Return the records that still exist, in id order. record_ids come from the change feed."""
     # One array parameter is much faster to send and plan than a thousand in an IN list.
     is_requested = model.id == any_(cast(record_ids, ARRAY(Uuid)))
-    return db.session.scalars(select(model).where(is_requested).order_by(model.id)).all()
+    query = select(model).where(is_requested).order_by(model.id)
+    if issubclass(model, EditableRecord):
+        # Only writes read these columns, and parsing their JSON is a quarter of the load time.
+        query = query.options(defer(model.field_edit_times), defer(model.clamped_edit_times))
+    return db.session.scalars(query).all()
 
 
 def list_records(

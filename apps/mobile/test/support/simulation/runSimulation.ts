@@ -78,8 +78,10 @@ async function drainQueue(client: SimulatedClient): Promise<RejectedMutation[]> 
   client.conditions.isOnline = true;
   await client.getSession().replayMutations();
   const rejections = client.getState().mutations.filter(isRejected);
+  if (rejections.length === 0) return [];
+  // Discarding a creation unblocks the mutations that depended on it.
   rejections.forEach(client.getSession().discardMutation);
-  return rejections;
+  return [...rejections, ...(await drainQueue(client))];
 }
 
 async function loadServerRecords({ api }: TestAccount): Promise<Records> {

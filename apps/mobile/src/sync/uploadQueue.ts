@@ -62,6 +62,7 @@ export function startUploadQueue(options: Options): UploadQueue {
       await readResponse(session.api.POST('/meetings', { body }));
       await sendFile();
     }
+    updateUpload(upload.id, { percent: 100 });
     // Until the pull, only the upload keeps the cached meeting from showing as recording.
     if (!(await session.pullChanges())) throw new NetworkError('pullChanges failed after upload');
   }

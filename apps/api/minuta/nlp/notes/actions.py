@@ -8,10 +8,10 @@ from minuta.nlp.dates.types import DateMatch
 from minuta.nlp.notes.clauses import Clause, find_clauses
 from minuta.nlp.notes.conversation import Conversation, get_due_date
 from minuta.nlp.notes.names import find_addressee
-from minuta.nlp.notes.titles import build_title
-from minuta.nlp.notes.vocabulary.base import ADDRESSEE_KINDS, SPEAKER_KINDS, ActionKind
+from minuta.nlp.notes.titles import build_title, cut_afterthought
+from minuta.nlp.notes.vocabulary.base import ADDRESSEE_KINDS, SPEAKER_KINDS, ActionKind, Cue
 from minuta.nlp.notes.vocabulary.patterns import DATE_MASK
-from minuta.nlp.notes.wording import list_content_words
+from minuta.nlp.notes.wording import list_content_words, lowercase_initial
 
 # The number of preceding sentences in which a pronoun's antecedent is searched.
 ANTECEDENT_RANGE = 2
@@ -19,7 +19,7 @@ ANTECEDENT_RANGE = 2
 
 @dataclass(frozen=True)
 class Action:
-    kind: ActionKind
+    cue: Cue
     title: str
     due_date: date | None
     assignee_speaker: str | None
@@ -32,6 +32,10 @@ class Action:
     is_accepted: bool = False
     is_refused: bool = False
 
+    @property
+    def kind(self) -> ActionKind:
+        return self.cue.kind
+
 
 def find_actions(conversation: Conversation, sentence_index: int) -> Iterator[Action]:
     vocabulary = conversation.vocabulary
@@ -40,9 +44,11 @@ def find_actions(conversation: Conversation, sentence_index: int) -> Iterator[Ac
         has_future_date = any(
             vocabulary.future_markers.search(text, match.start, match.end) for match in deadlines
         )
+        cue_text = text[clause.start : clause.verb_start]
+        verb_phrase = cut_afterthought(text[clause.verb_start : clause.end])
         if not has_future_date and (
             clause.cue.needs_future_date
-            or vocabulary.non_task_contexts.search(text, clause.start, clause.end)
+            or vocabulary.non_task_contexts.search(cue_text + verb_phrase)
         ):
             continue
         action = build_action(conversation, sentence_index, clause, deadlines)
@@ -89,16 +95,17 @@ def build_action(
     *previous_sentences, sentence = conversation.sentences[first_index : sentence_index + 1]
     text, kind = sentence.text, clause.cue.kind
     masked_text = mask_dates(text, deadlines)
-    complement = masked_text[clause.verb_end : clause.end].replace(DATE_MASK, "")
+    predicate = masked_text[clause.verb_end : clause.end].replace(DATE_MASK, "")
+    complement = lowercase_initial(clause.passive_subject) + predicate
     context = " ".join([*(previous.text for previous in previous_sentences), text[: clause.start]])
-    condition = text[: clause.condition_end]
+    condition = text[slice(*clause.condition_span)]
     addressee = find_addressee(masked_text, clause.start, vocabulary)
     return Action(
-        kind=kind,
+        cue=clause.cue,
         title=build_title(clause.infinitive, complement, condition, context, vocabulary),
         due_date=get_due_date(deadlines),
         assignee_speaker=sentence.speaker if kind in SPEAKER_KINDS else None,
-        assignee_name=addressee if kind in ADDRESSEE_KINDS else clause.subject_name,
+        assignee_name=clause.subject_name or (addressee if kind in ADDRESSEE_KINDS else None),
         sentence_index=sentence_index,
         segment_index=sentence.get_segment_index(clause.verb_start),
     )

@@ -1,14 +1,20 @@
 """The context that step extraction works in."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import cached_property
 
 from minuta.languages import Language
 from minuta.nlp.dates.parser import find_dates
 from minuta.nlp.dates.types import DateMatch
-from minuta.nlp.notes.sentences import Sentence
+from minuta.nlp.notes.sentences import Sentence, split_sentences
+from minuta.nlp.notes.types import Segment
 from minuta.nlp.notes.vocabulary import VOCABULARIES
 from minuta.nlp.notes.vocabulary.base import Vocabulary
+
+# The number of sentences for which a marker such as "next steps" stays in effect.
+PLANNING_MARKER_RANGE = 8
 
 
 @dataclass(frozen=True)
@@ -21,6 +27,21 @@ class Conversation:
     @property
     def vocabulary(self) -> Vocabulary:
         return VOCABULARIES[self.language]
+
+    @cached_property
+    def planning_marker_flags(self) -> list[bool]:
+        markers = self.vocabulary.planning_markers
+        return [bool(markers.search(sentence.text)) for sentence in self.sentences]
+
+    def follows_planning_marker(self, sentence_index: int) -> bool:
+        first_index = max(0, sentence_index - PLANNING_MARKER_RANGE)
+        return any(self.planning_marker_flags[first_index : sentence_index + 1])
+
+    def count_following(self, sentence_index: int) -> int:
+        return len(self.sentences) - sentence_index - 1
+
+    def is_later_date(self, due_date: date | None) -> bool:
+        return due_date is not None and due_date > self.recorded_at.date()
 
     def find_deadlines(self, text: str) -> list[DateMatch]:
         """Find the dates in text that are not past, recurring or attributes ("Monday's notes")."""
@@ -36,6 +57,13 @@ class Conversation:
         # The span of a date includes some prepositions and follows others.
         prefix = text[: match.start] + text[match.start :].split()[0]
         return match.date is not None and bool(self.vocabulary.date_attributes.search(prefix))
+
+
+def build_conversation(
+    segments: Sequence[Segment], language: Language, recorded_at: datetime, region: str | None
+) -> Conversation:
+    sentences = split_sentences(segments, VOCABULARIES[language])
+    return Conversation(sentences, language, recorded_at, region)
 
 
 def get_due_date(deadlines: list[DateMatch]) -> date | None:

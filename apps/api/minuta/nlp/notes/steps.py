@@ -2,37 +2,40 @@
 
 from dataclasses import dataclass, replace
 
-from minuta.nlp.notes.actions import Action, find_actions
+from minuta.nlp.notes.actions import Action
+from minuta.nlp.notes.candidates import Candidate, find_candidates
+from minuta.nlp.notes.classifier import MIN_PROBABILITY, Weights, load_weights, predict_probability
 from minuta.nlp.notes.conversation import Conversation
-from minuta.nlp.notes.dialogue import apply_replies
-from minuta.nlp.notes.scoring import MIN_STEP_SCORE, score_action
 from minuta.nlp.notes.types import ExtractedStep
-from minuta.nlp.notes.wording import extract_stems
 
 
 @dataclass
 class RankedAction:
     action: Action
     stems: frozenset[str]
-    score: int
+    probability: float
 
 
 def extract_steps(conversation: Conversation) -> list[ExtractedStep]:
-    """Return the steps in descending order of score, and in spoken order within a score."""
-    vocabulary = conversation.vocabulary
-    actions = [
-        action
-        for sentence_index in range(len(conversation.sentences))
-        for action in find_actions(conversation, sentence_index)
-    ]
-    candidates = [
-        RankedAction(action, extract_stems(action.title, vocabulary), score)
-        for action in apply_replies(actions, conversation)
-        if not vocabulary.placeholder_titles.fullmatch(action.title)
-        and (score := score_action(action, conversation)) >= MIN_STEP_SCORE
-    ]
-    ranking = sorted(merge_repetitions(candidates), key=lambda candidate: -candidate.score)
-    return [build_step(candidate.action, conversation) for candidate in ranking]
+    actions = select_actions(find_candidates(conversation), load_weights())
+    return [build_step(action, conversation) for action in actions]
+
+
+def select_actions(candidates: list[Candidate], weights: Weights) -> list[Action]:
+    """Return the distinct actions that are explicit or probable.
+
+    Those with a due date come first. Each group is in descending order of probability.
+    """
+    selected = []
+    for candidate in candidates:
+        probability = predict_probability(candidate.features, weights)
+        if candidate.is_explicit or probability >= MIN_PROBABILITY:
+            selected.append(RankedAction(candidate.action, candidate.stems, probability))
+    ranking = sorted(
+        merge_repetitions(selected),
+        key=lambda ranked: (ranked.action.due_date is None, -ranked.probability),
+    )
+    return [ranked.action for ranked in ranking]
 
 
 def merge_repetitions(candidates: list[RankedAction]) -> list[RankedAction]:
@@ -54,7 +57,7 @@ def merge_repetitions(candidates: list[RankedAction]) -> list[RankedAction]:
             assignee_name=later.assignee_name or earlier.assignee_name,
         )
         original.stems |= candidate.stems
-        original.score = max(original.score, candidate.score)
+        original.probability = max(original.probability, candidate.probability)
     return distinct
 
 

@@ -6,6 +6,7 @@ from minuta.nlp.notes.vocabulary.base import Vocabulary
 from minuta.nlp.notes.wording import (
     capitalize_sentence,
     list_content_words,
+    lowercase_initial,
     strip_trailing_markers,
 )
 
@@ -21,15 +22,17 @@ def build_title(
 ) -> str:
     """Join the parts of a title. context is the preceding text, for resolving pronouns."""
     complement = " ".join(complement.replace(" ,", ",").lstrip(", ").split())
-    complement = TITLE_END.split(complement, maxsplit=1)[0]
+    complement = cut_afterthought(complement)
     complement = strip_trailing_markers(shorten_complement(complement, vocabulary), vocabulary)
     title = f"{infinitive} {complement}".strip()
     for pattern, replacement in vocabulary.title_rewrites:
         title = pattern.sub(replacement, title)
-    title = resolve_object(title, context, vocabulary)
-    if condition:
-        title += f" {condition[0].lower()}{condition[1:]}"
+    title = f"{resolve_object(title, context, vocabulary)} {lowercase_initial(condition)}"
     return capitalize_sentence(title[:MAX_TITLE_CHARACTERS].strip())
+
+
+def cut_afterthought(text: str) -> str:
+    return TITLE_END.split(text, maxsplit=1)[0]
 
 
 def shorten_complement(complement: str, vocabulary: Vocabulary) -> str:

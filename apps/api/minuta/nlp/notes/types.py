@@ -39,7 +39,7 @@ class ExtractedStep:
 @dataclass(frozen=True)
 class MeetingNotes:
     summary_lines: list[SummaryLine]
-    # In descending order of confidence.
+    # Dated steps first, then in descending order of confidence.
     steps: list[ExtractedStep]
 
     @property

@@ -50,3 +50,7 @@ def strip_trailing_markers(text: str, vocabulary: Vocabulary) -> str:
 
 def capitalize_sentence(text: str) -> str:
     return re.sub(r"\w", lambda match: match[0].upper(), text, count=1)
+
+
+def lowercase_initial(text: str) -> str:
+    return text[:1].lower() + text[1:]

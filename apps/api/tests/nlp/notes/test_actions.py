@@ -47,12 +47,19 @@ def test_commitment_becomes_a_step_of_its_speaker(
         ("en", "Great, can you update the forecast?", "Update the forecast", None),
         ("en", "Tomorrow, please call the bank.", "Call the bank", None),
         ("en", "For Acme, can you update the forecast?", "Update the forecast", None),
+        ("en", "I was wondering if you could call the insurer, Dan.", "Call the insurer", "Dan"),
+        ("en", "I'd like Marta to book the van.", "Book the van", "Marta"),
+        ("en", "For next time Kate will be working on the rota.", "Work on the rota", "Kate"),
+        ("en", "Dan, your task is to renew the lease.", "Renew the lease", "Dan"),
+        ("pt", "Seria ótimo se pudesses ligar ao banco, Rui.", "Ligar ao banco", "Rui"),
         ("pt", "A Inês fica de marcar a visita.", "Marcar a visita", "Inês"),
         ("pt", "O Pedro prepara a apresentação.", "Preparar a apresentação", "Pedro"),
         ("pt", "Preciso que você revise o contrato, Bruno.", "Revisar o contrato", "Bruno"),
         ("pt", "Joana, envias o cronograma?", "Enviar o cronograma", "Joana"),
         ("pt", "Rui, manda-me a fatura, por favor.", "Mandar a fatura", "Rui"),
         ("es", "Jorge se encarga de reservar la sala.", "Reservar la sala", "Jorge"),
+        ("es", "Sería genial si pudieras llamar al banco, Luis.", "Llamar al banco", "Luis"),
+        ("es", "Luis, te toca renovar el permiso.", "Renovar el permiso", "Luis"),
         ("es", "Carmen preparará la demo.", "Preparar la demo", "Carmen"),
         ("es", "Lucía, ¿me mandas el informe?", "Mandar el informe", "Lucía"),
         ("es", "Necesito que actualices el plan, Luis.", "Actualizar el plan", "Luis"),
@@ -80,6 +87,12 @@ def test_request_or_assignment_keeps_the_name(language, text, expected_title, ex
         ("en", "Can you hear me? I'll share my screen."),
         ("en", "Revenue will grow next week. The system will send a reminder."),
         ("en", "Let me know if you have any questions."),
+        ("en", "The lease never needs to be signed. The lease will not be renewed."),
+        ("en", "The office will be closed on Friday."),
+        ("en", "The printer will print the labels. The API will send a webhook."),
+        ("en", "I'm going to Lisbon tomorrow. You should visit Porto."),
+        ("en", "What about shipping costs?"),
+        ("pt", "O contrato não precisa de ser renovado. A ata já deve estar assinada."),
         ("pt", "Vou buscar um café. Devias visitar Lisboa. Já enviei a fatura."),
         ("pt", "Não vou ligar ao fornecedor."),
         ("pt", "Se eles assinarem, vou emitir a fatura."),
@@ -88,6 +101,7 @@ def test_request_or_assignment_keeps_the_name(language, text, expected_title, ex
         ("pt", "Envio o relatório todos os meses."),
         ("pt", "Vou compartilhar a minha tela."),
         ("es", "Voy a buscar un café. Deberías visitar Sevilla. Ya envié la factura."),
+        ("es", "El contrato nunca será firmado. El acta ya debe estar firmada."),
         ("es", "Marta envió el contrato el viernes."),
         ("es", "No voy a renovar la licencia."),
         ("es", "Si firman, voy a emitir la factura."),
@@ -110,7 +124,9 @@ def test_statement_without_future_work_gives_no_step(language, text):
             "I'll write the report and send it to Rui.",
             {"Write the report and send it to Rui"},
         ),
+        ("en", "The deed must be signed and filed.", {"Sign the deed", "File the deed"}),
         ("pt", "Ligo ao banco e peço o extrato.", {"Ligar ao banco", "Pedir o extrato"}),
+        ("pt", "A ata deve ser revista e enviada.", {"Rever a ata", "Enviar a ata"}),
         ("es", "Llamaré al banco y pediré el saldo.", {"Llamar al banco", "Pedir el saldo"}),
     ],
 )
@@ -162,10 +178,57 @@ def test_due_date_resolves_in_the_offset_of_recorded_at():
     assert step.due_date == TUESDAY
 
 
-def test_conditional_request_keeps_its_condition():
-    notes = create_notes("If legal approves, please sign the contract.")
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title"),
+    [
+        ("en", "If legal agrees, please sign the lease.", "Sign the lease if legal agrees"),
+        ("en", "so if legal agrees please sign the lease", "Sign the lease if legal agrees"),
+        ("pt", "Rui, se chover, podes adiar a visita?", "Adiar a visita se chover"),
+        ("es", "Luis, si llueve, cancela la visita.", "Cancelar la visita si llueve"),
+    ],
+)
+def test_conditional_request_keeps_its_condition(language, text, expected_title):
+    assert list_titles(create_notes(text, language=language)) == [expected_title]
 
-    assert list_titles(notes) == ["Sign the contract if legal approves"]
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title"),
+    [
+        ("en", "The fire permit needs to be renewed by Friday.", "Renew the fire permit"),
+        ("en", "the minutes will be sent tomorrow", "Send the minutes"),
+        ("pt", "A licença tem de ser renovada até sexta.", "Renovar a licença"),
+        ("pt", "as faturas serão pagas amanhã", "Pagar as faturas"),
+        ("es", "El permiso tiene que estar firmado para el viernes.", "Firmar el permiso"),
+        ("es", "el acta se enviará mañana", "Enviar el acta"),
+    ],
+)
+def test_subject_of_a_passive_becomes_the_object_of_the_title(language, text, expected_title):
+    assert list_titles(create_notes(text, language=language)) == [expected_title]
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title"),
+    [
+        ("en", "Are you available for a call on Wednesday?", "Schedule a call"),
+        ("en", "How about calling the client tomorrow?", "Call the client"),
+        ("pt", "Tens tempo para uma reunião na quarta?", "Marcar uma reunião"),
+        ("es", "¿Te parece si llamamos al cliente mañana?", "Llamar al cliente"),
+    ],
+)
+def test_question_that_proposes_dated_work_is_a_step(language, text, expected_title):
+    assert list_titles(create_notes(text, language=language)) == [expected_title]
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title"),
+    [
+        ("en", "I'll check whether we need to pay VAT.", "Check whether we need to pay VAT"),
+        ("pt", "Vou verificar se temos de pagar IVA.", "Verificar se temos de pagar IVA"),
+        ("es", "Voy a comprobar si hay que pagar IVA.", "Comprobar si hay que pagar IVA"),
+    ],
+)
+def test_embedded_question_stays_in_the_title(language, text, expected_title):
+    assert list_titles(create_notes(text, language=language)) == [expected_title]
 
 
 def test_long_title_is_cut_between_phrases():

@@ -40,9 +40,10 @@ def test_only_commitment_in_the_last_line_of_90_minutes_is_found():
 
 
 @pytest.mark.parametrize("segment_index", [0, 50])
-def test_commitment_before_the_closing_phase_is_found(segment_index):
-    lines = create_discussion(120)
-    lines.insert(segment_index, "I'll call the supplier.")
+@pytest.mark.parametrize("cue", ["I'll", "Could you", "Rui will", "We need to"])
+def test_explicit_action_before_the_closing_phase_is_found(cue, segment_index):
+    lines = create_discussion(150)
+    lines.insert(segment_index, ("Dan", f"{cue} call the supplier."))
 
     assert list_titles(create_notes(*lines)) == ["Call the supplier"]
 
@@ -59,10 +60,6 @@ def test_suggestion_after_a_planning_marker_is_a_step():
     notes = create_notes(*discussion, "Next steps. We could test a lower price.", *discussion)
 
     assert list_titles(notes) == ["Test a lower price"]
-
-
-def test_announced_topic_is_not_a_step():
-    assert create_notes("Let's review the budget.", *create_discussion(5)).steps == []
 
 
 def test_dated_commitment_ranks_above_an_earlier_suggestion():

@@ -1,6 +1,7 @@
 """What each language has to provide."""
 
 import re
+import string
 from collections.abc import Callable
 from dataclasses import dataclass
 from enum import Enum, auto
@@ -12,6 +13,7 @@ from minuta.nlp.notes.vocabulary.patterns import WORD
 class VerbForm(Enum):
     INFINITIVE = auto()
     GERUND = auto()
+    PARTICIPLE = auto()
     # The next three cover the present and the future tense.
     FIRST_PERSON = auto()
     SECOND_PERSON = auto()
@@ -27,14 +29,24 @@ class ActionKind(Enum):
     OFFER = auto()  # "I can send"
     REQUEST = auto()  # "Can you send"
     INSTRUCTION = auto()  # "Send"
+    DELEGATION = auto()  # "You will send"
     ASSIGNMENT = auto()  # "Rui will send"
+    ALLOCATION = auto()  # "And Rui, the budget" or "Rui is sending"
     OBLIGATION = auto()  # "We need to send"
     PLAN = auto()  # "We'll send"
+    PROPOSAL = auto()  # "Shall we send"
     SUGGESTION = auto()  # "We could send"
+    WISH = auto()  # "I'd like to send"
 
 
 SPEAKER_KINDS = {ActionKind.COMMITMENT, ActionKind.OFFER}
-ADDRESSEE_KINDS = {ActionKind.REQUEST, ActionKind.INSTRUCTION}
+ASSIGNING_KINDS = {ActionKind.ASSIGNMENT, ActionKind.DELEGATION, ActionKind.ALLOCATION}
+ADDRESSEE_KINDS = {
+    ActionKind.REQUEST,
+    ActionKind.INSTRUCTION,
+    ActionKind.DELEGATION,
+    ActionKind.ALLOCATION,
+}
 
 
 @dataclass(frozen=True)
@@ -43,9 +55,12 @@ class Cue:
 
     kind: ActionKind
     verb_form: VerbForm
+    # May capture the assignee as "name", and the subject of a passive as "object".
     expression: str
     # Set where the same words also occur in ordinary statements.
     needs_listed_verb: bool = False
+    # Set where the same words mostly occur in ordinary statements.
+    needs_task_verb: bool = False
     # Set where the verb form can also describe the present or the past.
     needs_future_date: bool = False
     # The verb of the title where an object follows the cue directly: "I need the budget".
@@ -87,7 +102,7 @@ class Vocabulary:
 
     # Searched in the text before a cue: negations, conditions and indirect questions.
     cue_blockers: re.Pattern[str]
-    # Matches the condition that starts a sentence, which the title of a request keeps.
+    # Matches the condition that starts a clause, which the title of a request keeps.
     leading_conditions: re.Pattern[str]
     # The title ends before the first of these.
     clause_boundaries: re.Pattern[str]
@@ -136,9 +151,12 @@ class Vocabulary:
 
     def match_missing_object(self, phrase: str) -> re.Match[str] | None:
         """Match phrase if it starts with a document verb that does not name the document."""
-        is_document_verb = phrase.split()[0] in self.verbs.document
-        return self.missing_objects.match(phrase) if is_document_verb else None
+        return self.missing_objects.match(phrase) if self.has_document_verb(phrase) else None
+
+    def has_document_verb(self, phrase: str) -> bool:
+        return phrase.split()[0].lower() in self.verbs.document
 
     def is_task_phrase(self, phrase: str) -> bool:
         """Tell whether phrase, which starts with an infinitive, typically names work."""
-        return phrase.split()[0].lower() in self.verbs.task or bool(self.task_phrases.match(phrase))
+        verb = phrase.split()[0].lower().rstrip(string.punctuation)
+        return verb in self.verbs.task or bool(self.task_phrases.match(phrase))

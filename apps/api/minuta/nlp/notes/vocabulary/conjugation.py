@@ -20,6 +20,12 @@ def parse_replacements(text: str) -> dict[str, str]:
     return dict(pair.split(":") for pair in text.split())
 
 
+def inflect_participle(masculine: str) -> list[str]:
+    """Return both genders and numbers of a Portuguese or Spanish participle."""
+    feminine = replace_ending(masculine, {"o": "a"})
+    return [masculine, feminine, f"{masculine}s", f"{feminine}s"]
+
+
 def index_conjugations(
     infinitives: Iterable[str], conjugate_verb: Callable[[str], Conjugation]
 ) -> dict[tuple[str, VerbForm], str]:

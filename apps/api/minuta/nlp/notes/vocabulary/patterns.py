@@ -10,6 +10,9 @@ CAPITALIZED_WORD = r"(?-i:[A-ZÀ-Ý]\w+)"
 # In a transcript without capitals, only the first word of a sentence can be a name.
 NAME = rf"(?P<name>{CAPITALIZED_WORD}(?: {CAPITALIZED_WORD})?|^\w+)"
 WORD = r"\w+(?:['-]\w+)*"
+IN_QUESTION = r"(?=[^?]{0,200}\?)"
+# The rest of a clause that has no room for a verb after its article: " travel budget by Friday."
+SHORT_PHRASE = rf"(?: {WORD}){{1,3}}(?: {DATE_MASK}+)?(?:[,.;]|$)"
 
 
 def split_words(text: str) -> frozenset[str]:

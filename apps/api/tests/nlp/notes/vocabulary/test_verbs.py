@@ -9,6 +9,9 @@ from minuta.nlp.notes.vocabulary.base import VerbForm
     [
         ("en", "preparing", VerbForm.GERUND, "prepare"),
         ("en", "shipping", VerbForm.GERUND, "ship"),
+        ("en", "resent", VerbForm.PARTICIPLE, "resend"),
+        ("en", "verified", VerbForm.PARTICIPLE, "verify"),
+        ("pt", "refeitas", VerbForm.PARTICIPLE, "refazer"),
         ("pt", "faço", VerbForm.FIRST_PERSON, "fazer"),
         ("pt", "refarei", VerbForm.FIRST_PERSON, "refazer"),
         ("pt", "corrijo", VerbForm.FIRST_PERSON, "corrigir"),
@@ -25,6 +28,7 @@ from minuta.nlp.notes.vocabulary.base import VerbForm
         ("es", "mandás", VerbForm.SECOND_PERSON, "mandar"),
         ("es", "averigües", VerbForm.SUBJUNCTIVE, "averiguar"),
         ("es", "mándamelo", VerbForm.IMPERATIVE, "mandar"),
+        ("es", "resueltos", VerbForm.PARTICIPLE, "resolver"),
         ("es", "hazlo", VerbForm.IMPERATIVE, "hacer"),
         ("es", "enviárselo", VerbForm.INFINITIVE, "enviar"),
         ("es", "envió", VerbForm.FIRST_PERSON, None),

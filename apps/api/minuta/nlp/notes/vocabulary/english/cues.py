@@ -5,35 +5,61 @@ from minuta.nlp.notes.vocabulary.patterns import (
     CAPITALIZED_WORD,
     CLAUSE_START,
     DATE_MASK,
+    IN_QUESTION,
     NAME,
+    SHORT_PHRASE,
     join_alternatives,
 )
 
 ADVERB = join_alternatives(rf"""
     actually|again|all|also|basically|both|certainly|definitely|each|first|just|kindly|maybe|now
     perhaps|personally|please|possibly|probably|quickly|really|still|then|together|{DATE_MASK}+
+    at least|either|further|greatly|however|mainly|obviously|of course|simply|very much
+    (?:kind|sort) of|i (?:think|guess)
 """)
 AUXILIARY = join_alternatives("""
     be able to|be sure to|get to|go ahead and|go (?:away |off )?and|have to|make sure (?:to|i|you)
     need to|remember to|try (?:to|and)|do is(?: to)?|feel free to|plan to|come(?: and)?(?! up)
+    see if (?:i|we|you) can|continue to
+    take (?:a (?:moment|minute)|a few minutes|(?:some |the )?time) to
 """)
 ADVERBS = rf"(?: {ADVERB}){{0,3}}"
 # The words that may separate a cue from its verb.
 GAP = rf"(?:,? (?:{ADVERB}|{AUXILIARY})){{0,4}},? "
-START = rf"{CLAUSE_START}(?:(?:and|or|so|then|also|just|okay|hey|but|now|try (?:to|and)) ){{0,3}}"
+OPENER = "(?:and|or|so|then|also|just|okay|hey|but|now|try (?:to|and)|go ahead and)"
+START = rf"{CLAUSE_START}(?:{OPENER} ){{0,3}}"
+# Many verbs are also nouns, so the next word has to start an object or be a particle.
+BEFORE_OBJECT = (
+    r"(?=[\w-]+ (?:the|an?|my|your|our|me|us|him|her|them|it|this|these|those|some|all"
+    rf"|up|out|back|with|into|sure|together|in the|(?:to )?{CAPITALIZED_WORD})\b)"
+)
 
 BE = rf"(?:'m|'re|'s| am| are| is){ADVERBS}"
 WILL = rf"{ADVERBS}(?:'ll| will| shall|{BE} (?:going to|gonna|planning to)| (?:plan|intend)s? to)"
 MUST = (
     rf"{ADVERBS}(?: needs? to| ha(?:ve|s) to|(?:'ve| have)? got(?: to|ta)| must|{BE} supposed to)"
 )
-IN_CHARGE = r"(?:in charge of|responsible for)"
+IN_CHARGE = rf"(?:{BE}|{WILL} be) (?:in charge of|responsible for)"
+PROGRESSIVE = rf"{GAP}(?:be|start|keep|continue|take care of|handle){GAP}"
 YOU = r"you(?: two| guys| all)?"
-WE = r"(?:we|someone|somebody)"
-# Agent nouns ("the lawyer", "our accountant") and groups of people.
-ROLE = r"\w+(?:er|or|ist|ant|yst)s?|client|team|department|person|agency|bank"
+# "you, Rui, will" and "you as the host will"
+YOU_AS_SUBJECT = rf"{YOU}(?:,? (?:as (?:\w+ ){{0,3}}\w+|(?:and )?{CAPITALIZED_WORD}),?){{0,2}}"
+WE = r"(?:we|someone|somebody|everyone|everybody|\w+ of us)"
+# Agent nouns ("the lawyer", but not "the server"), job acronyms and groups of people.
+ROLE = join_alternatives(r"""
+    (?!browser|computer|printer|scanner|sensor|server|user)\w+(?:er|or|ist|ant|yst)s?
+    c[efot]o|pm|vp|agency|bank|client|department|expert|person|team
+""")
 THIRD_PARTY = rf"(?<!think )(?:he|she|(?:the|our|their) (?:\w+ ){{0,2}}(?:{ROLE}))"
-NAMED_PERSON = rf"(?:{CLAUSE_START}|(?:and|so|then|that|think|also|but|okay) ){NAME}"
+NAMED_PERSON = (
+    rf"(?:{CLAUSE_START}|(?:and|so|then|that|think|also|but|okay|next \w+) )(?!the ){NAME}"
+)
+SUBJECT = rf"(?:{THIRD_PARTY}|{NAMED_PERSON})(?: {CAPITALIZED_WORD})?"
+# A noun phrase with a determiner, or a plural without one.
+PASSIVE_SUBJECT = r"(?P<object>(?:the|an?|our|your)(?: (?!never)[\w-]+){1,3}?|(?:\w+ )??\w{4,}s)"
+PASSIVE = rf"(?:{START}|(?:and|so|but|think) ){PASSIVE_SUBJECT}"
+WOULD_BE_GOOD = "(?:would|might|may) be (?:good|great|useful|helpful|best|ideal|a good idea)"
+APPOINTMENT = r"(?=an? (?:[\w-]+ ){0,2}(?:call|meeting|demo|chat|interview|visit)\b)"
 
 COMMITMENT = join_alternatives(rf"""
     i{WILL}
@@ -42,91 +68,156 @@ COMMITMENT = join_alternatives(rf"""
 """)
 OFFER = join_alternatives(rf"""
     i{MUST}
-    i{ADVERBS} (?:can|should)|i'd better|(?:shall|should) i|let me
+    i{ADVERBS} (?:can|should)|i'd better|(?:shall|should|can) i(?! get| have)|let me|mind if i
     i(?:{BE}|(?:'d| would|{WILL}) be) (?:very )?(?:happy|glad|available) to
-    (?:want|like) me to
+    (?:want|like|need) me to
 """)
 REQUEST = join_alternatives(rf"""
-    would {YOU} please
-    (?:can|could|will) (?:(?:one|both|either|each) of )?(?:{YOU}|someone|somebody)
-    if {YOU} (?:can|could|would)
-    (?:like|want|need|ask|asking) {YOU} to|(?:ask|asks|asked|request|suggest) that {YOU}
-    who (?:can|wants to)|(?:are you|would you be) able to|please|(?:don't|do not) forget to
-    {YOU}{WILL}(?!{ADVERBS} (?:get (?!to)|receive|find (?!out)))
-    (?:possible|good|great|useful) for {YOU} to|(?:any chance|do you think|hope) {YOU} (?:can|could)
+    would {YOU} (?:please|be (?:able|willing|so kind as) to)|are you able to|please|pls
+    (?:can|could|will) (?:(?:one|both|either|each) of )?(?:{YOU}|someone|somebody|anyone)
+    if {YOU} (?:can|could|would)(?! like)
+    (?:like|want|need|ask|asking|invite|encourage|urge|remind) (?:{YOU}|everyone|everybody) to
+    (?:ask|asks|asked|request|suggest) that {YOU}
+    who (?:can|wants to)|(?:don't|do not) forget to
+    (?:possible|good|great|useful|like|love) for {YOU} to
+    (?:any chance|any way|do you think|hope|hoping)(?: that)? {YOU} (?:can|could|will)
     {START}(?:remember to|be sure to|make sure (?:to|you))|(?:maybe|perhaps) {YOU} (?:can|could)
 """)
-OBLIGATION = rf"(?:{WE}{MUST}|(?:next step|action item) (?:is|will be) to)"
-PLAN = join_alternatives(rf"""
-    {WE}{WILL}|plan is to
-    let'?s|let us|why don't we|we(?:'ve| have)? (?:agreed|decided) to
+DELEGATION = join_alternatives(rf"""
+    {YOU_AS_SUBJECT}{WILL}(?!{ADVERBS} (?:get (?!to)|receive|find (?!out)))
+    your (?:action|task|job|assignment)(?: is|{WILL} be) to|every(?:one|body){MUST}
+""")
+OBLIGATION = rf"(?:{WE}{MUST}|(?:next step|action item) (?:is|will be) to|^need to)"
+PLAN = rf"(?:{WE}{WILL}|plan is to|we(?:'ve| have)? (?:agreed|decided) to)"
+AVAILABLE = (
+    rf"(?:{YOU}|everyone|folks){ADVERBS} (?:(?:be )?(?:available|free)|have (?:\w+ )?time){ADVERBS}"
+)
+PROPOSAL = join_alternatives(rf"""
+    let'?s|let us|why don't we|(?:can|could|shall|should) we
+    (?:when )?(?:do {YOU} want|would {YOU} like|(?:are |do |would )?{AVAILABLE}) to
+    (?:would it be|is it) possible to|^want to|you want to{IN_QUESTION}
 """)
 SUGGESTION = join_alternatives(rf"""
     (?:{WE}|{YOU}){ADVERBS} (?:should|can|could|ought to)
-    (?:can|could|shall|should) we|(?:do you want|would you like) to|feel free to
-    (?:{WE}|{YOU}) (?:may|might) (?:want|need) to
-    (?:would|might) be (?:good|great|useful|helpful) (?:to|if we could)
-    (?:suggest|propose|recommend)(?: that)? we|(?:suggestion|recommendation) (?:is|would be) to
-    (?:i|we|and){ADVERBS}(?:(?:'d| would){ADVERBS} (?:like|love)| want) to
+    (?:{WE}|{YOU}) (?:may|might) (?:want|need) to|feel free to|(?:don't|do not) hesitate to
+    {WOULD_BE_GOOD} (?:to|if we(?: can| could)?)
+    (?:suggest|propose|recommend)(?: that)? (?:we|you)
+    (?:suggestion|recommendation) (?:is|would be) to
+""")
+WOULD_LIKE = rf"(?:'d| would){ADVERBS} (?:like|love|appreciate)"
+WISH = rf"(?:i|we|and){ADVERBS}(?:{WOULD_LIKE}(?: the opportunity)?| want| just wanted) to"
+# What precedes "the budget" in "for you, the budget" or "and Rui on the budget".
+VERBLESS_ALLOCATION = join_alternatives(rf"""
+    (?:(?:for|and) (?:{YOU}|{THIRD_PARTY})|and {NAME})(?:,| on|,? it's|,? it{WILL} be)
+    {YOU}(?:{BE} on| get)
 """)
 
 CUES = [
     Cue(ActionKind.COMMITMENT, VerbForm.INFINITIVE, COMMITMENT + GAP),
-    Cue(
-        ActionKind.COMMITMENT,
-        VerbForm.GERUND,
-        rf"i{WILL}{GAP}(?:be|start|keep|take care of|handle){GAP}",
-    ),
+    Cue(ActionKind.COMMITMENT, VerbForm.GERUND, rf"i{WILL}{PROGRESSIVE}"),
     Cue(ActionKind.COMMITMENT, VerbForm.GERUND, rf"i{BE} ", needs_future_date=True),
     Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),
     Cue(ActionKind.REQUEST, VerbForm.INFINITIVE, REQUEST + GAP),
     Cue(
         ActionKind.REQUEST,
         VerbForm.GERUND,
-        rf"(?:(?:would|do) you mind|{REQUEST}{GAP}(?:be|start|keep)|{YOU}{BE} {IN_CHARGE}){GAP}",
+        rf"(?:(?:would|do) you mind{GAP}|{REQUEST}{PROGRESSIVE})",
     ),
     Cue(ActionKind.REQUEST, VerbForm.IMPERATIVE, "(?=let (?:me|us) know)"),
+    Cue(ActionKind.DELEGATION, VerbForm.INFINITIVE, DELEGATION + GAP),
+    Cue(
+        ActionKind.DELEGATION,
+        VerbForm.GERUND,
+        rf"{YOU_AS_SUBJECT}(?:(?:{WILL}|{MUST}){PROGRESSIVE}|{IN_CHARGE} )",
+    ),
     Cue(
         ActionKind.INSTRUCTION,
         VerbForm.INFINITIVE,
-        rf"(?:{YOU}{MUST}|(?:why don't|would) {YOU}){GAP}",
+        rf"(?:{YOU_AS_SUBJECT}{MUST}|(?:why don't|would) {YOU}){GAP}",
         needs_listed_verb=True,
     ),
     Cue(ActionKind.OBLIGATION, VerbForm.INFINITIVE, OBLIGATION + GAP),
+    Cue(ActionKind.OBLIGATION, VerbForm.PARTICIPLE, rf"{PASSIVE}(?:{MUST}| should){GAP}be{GAP}"),
+    Cue(
+        ActionKind.OBLIGATION,
+        VerbForm.INFINITIVE,
+        rf"(?:i|we){ADVERBS} need to know ",
+        implied_verb="find out",
+    ),
     Cue(ActionKind.PLAN, VerbForm.INFINITIVE, PLAN + GAP),
-    Cue(ActionKind.PLAN, VerbForm.GERUND, rf"we{WILL}{GAP}be{GAP}"),
+    Cue(ActionKind.PLAN, VerbForm.GERUND, rf"we{WILL}{PROGRESSIVE}"),
+    Cue(ActionKind.PLAN, VerbForm.GERUND, rf"we{BE} ", needs_future_date=True),
+    Cue(ActionKind.PLAN, VerbForm.PARTICIPLE, rf"{PASSIVE}{WILL}{GAP}be ", needs_task_verb=True),
+    Cue(ActionKind.PROPOSAL, VerbForm.INFINITIVE, PROPOSAL + GAP),
+    Cue(
+        ActionKind.PROPOSAL,
+        VerbForm.GERUND,
+        rf"(?:(?:how|what) about|any chance of|you be interested in) {BEFORE_OBJECT}",
+    ),
     Cue(
         ActionKind.ASSIGNMENT,
         VerbForm.INFINITIVE,
-        rf"(?:{THIRD_PARTY}|{NAMED_PERSON})(?:{WILL}|{MUST}|(?: has)? agreed to| should){GAP}",
+        rf"{SUBJECT}(?:{WILL}|{MUST}|(?: has)? agreed to| should){GAP}",
         needs_listed_verb=True,
     ),
     Cue(
         ActionKind.ASSIGNMENT,
-        VerbForm.GERUND,
-        rf"(?:{THIRD_PARTY}|{NAMED_PERSON})"
-        rf"(?:{WILL}{GAP}be|{BE} {IN_CHARGE}){GAP}",
+        VerbForm.INFINITIVE,
+        rf"(?:(?:i|we)(?:'d like| would like| want| need)|{WOULD_BE_GOOD} for) "
+        rf"(?:{THIRD_PARTY}|{NAME}) to{GAP}",
+        needs_listed_verb=True,
     ),
+    Cue(ActionKind.ASSIGNMENT, VerbForm.GERUND, rf"{SUBJECT}(?:{WILL}{PROGRESSIVE}|{IN_CHARGE} )"),
     Cue(
         ActionKind.REQUEST,
         VerbForm.INFINITIVE,
-        "(?:i|we) need (?=(?:the|your) )",
+        "(?:i|we) need (?=the )",
         needs_future_date=True,
         implied_verb="provide",
     ),
     Cue(
+        ActionKind.REQUEST,
+        VerbForm.INFINITIVE,
+        rf"(?:(?:i|we){ADVERBS}(?: need|{WOULD_LIKE}(?: to hear| to get)?) (?=your )"
+        r"|(?:can|could|may) i (?:get|have) (?=(?:the|your|a copy) ))",
+        implied_verb="provide",
+    ),
+    Cue(
+        ActionKind.PROPOSAL,
+        VerbForm.INFINITIVE,
+        rf"(?:{AVAILABLE} for|(?:how|what) about) {APPOINTMENT}",
+        implied_verb="schedule",
+    ),
+    Cue(
         ActionKind.ASSIGNMENT,
         VerbForm.INFINITIVE,
-        rf"{NAMED_PERSON}{WILL} be {IN_CHARGE} (?=the )",
+        # In the present tense, the same words describe a standing role.
+        f"{SUBJECT}(?={WILL}){IN_CHARGE} ",
         implied_verb="handle",
     ),
+    Cue(ActionKind.DELEGATION, VerbForm.INFINITIVE, f"{YOU}{IN_CHARGE} ", implied_verb="handle"),
+    Cue(
+        ActionKind.ALLOCATION,
+        VerbForm.INFINITIVE,
+        rf"{VERBLESS_ALLOCATION} (?=the{SHORT_PHRASE})",
+        implied_verb="handle",
+    ),
+    Cue(
+        ActionKind.ALLOCATION,
+        VerbForm.INFINITIVE,
+        rf"{NAMED_PERSON} (?:gets|takes|owns) (?=the )",
+        implied_verb="handle",
+    ),
+    Cue(ActionKind.ALLOCATION, VerbForm.INFINITIVE, rf"{START}{YOU} ", needs_task_verb=True),
+    Cue(ActionKind.ALLOCATION, VerbForm.GERUND, rf"(?:{YOU}|{SUBJECT}){BE} ", needs_task_verb=True),
     Cue(ActionKind.SUGGESTION, VerbForm.INFINITIVE, SUGGESTION + GAP, needs_listed_verb=True),
     Cue(
-        ActionKind.INSTRUCTION,
-        VerbForm.IMPERATIVE,
-        # Many verbs are also nouns, so the next word has to start an object or be a particle.
-        rf"{START}(?=[\w-]+ (?:the|an?|my|your|our|me|us|him|her|them|it|this|these|those|some"
-        rf"|up|out|back|with|into|sure|{CAPITALIZED_WORD})\b)",
-        needs_listed_verb=True,
+        ActionKind.SUGGESTION,
+        VerbForm.INFINITIVE,
+        rf"{NAMED_PERSON} (?:can|could){GAP}",
+        needs_task_verb=True,
     ),
+    Cue(ActionKind.SUGGESTION, VerbForm.GERUND, "(?:suggest|propose|recommend) "),
+    Cue(ActionKind.WISH, VerbForm.INFINITIVE, WISH + GAP, needs_listed_verb=True),
+    Cue(ActionKind.INSTRUCTION, VerbForm.IMPERATIVE, START + BEFORE_OBJECT, needs_listed_verb=True),
 ]

@@ -39,6 +39,11 @@ DELIVERABLE = join_alternatives("""
     invoice|link|list|minutes|notes|numbers|order|plan|presentation|proposal|quote|report|slide
     specification|spreadsheet
 """)
+NEGATED_AUXILIARY = r"\w+n't(?! worry| forget| hesitate)"
+# After "if", these words do not make a statement hypothetical.
+POLITE_CONDITION = join_alternatives("""
+    (?:you|i|we) (?:can|could|want|like|don't mind)|possible|that's|it's ok|not|so
+""")
 
 ENGLISH = Vocabulary(
     stemmer_name="english",
@@ -57,27 +62,32 @@ ENGLISH = Vocabulary(
         you know|for me|for us|as soon as possible|asap|(?<=, )no$|later|soon|first thing
         at the latest
     """),
-    cue_blockers=compile_phrases(r"""
-        (?:not(?! a problem)|never|nobody|doubt|\w+n't(?! worry| forget))(?: [\w']+){0,3}$
-        if(?! (?:you|i|we) (?:can|could|want|like|don't mind)| possible| that's| it's ok| not| so)
+    cue_blockers=compile_phrases(rf"""
+        (?:not(?! a problem)|never|nobody|doubt|{NEGATED_AUXILIARY})(?: [\w']+){{0,3}}$
+        (?<!wondering )(?<!mind )if(?! {POLITE_CONDITION})
         unless|suppose|supposing|imagine|assuming|in case|in theory|hypothetically|let's say
         (?:how(?: much| many| long)?|what|when|where|why|whether|before|after|until|once|so that)$
         (?:maybe|perhaps|hopefully|hope)$
     """),
-    leading_conditions=compile_phrases("if [^,]{1,80}(?=,)"),
+    leading_conditions=compile_phrases("""
+        (?:^|(?<=, )|(?<=and )|(?<=so ))if [^,]{1,100}?(?=,| please| let (?:me|us) know)
+    """),
     clause_boundaries=compile_phrases(r"""
         because|'?cause|but|so(?! far)|since|although|which|unless|otherwise|as soon as|and then
-        when(?:ever)? (?:you|i) (?:can|get|have)|if (?:you|i) (?:can|could|want|like|get|don't)
+        (?<!know )when(?:ever)? (?:you|i) (?:can|get|have)|and if
+        (?<!know )if (?:you|i) (?:can|could|want|like|get|don't)
         if (?:possible|that's|it's ok)|and (?:i|we|you|he|she|they|it|that)(?:'\w+)?|thanks?
         (?<=, )(?:i|we|you|he|she|they|it|that|there|this|okay|right|like|just|as|no(?!,))(?:'\w+)?
     """),
     coordinators=compile_phrases("(?:and|then)(?: then| also| just)?"),
-    future_markers=compile_phrases("tomorrow|tonight|next|by|on|in(?! .*minute)|this"),
+    future_markers=compile_phrases("tomorrow|tonight|next|by(?! now)|on|in(?! .*minute)|this"),
     date_attributes=compile_phrases(r"(?:from|of|about|to|since)(?: \S+)?$"),
     non_task_contexts=compile_phrases(r"""
         usually|always|sometimes|normally|(?<!from )now|real quick
         (?:in|for) a (?:second|sec|minute|moment)|one day|some ?day|in this (?:meeting|call)
-        on (?:the|my|your) (?:screen|board)|in the chat|here|briefly
+        on (?:the|my|your) (?:screen|board)|in the chat|here|briefly|at some point
+        you should visit
+        in a few minutes|at the end(?! of)|once in a while|(?:do|give|in) (?:my|your) presentation
     """),
     title_rewrites=[
         (
@@ -90,7 +100,10 @@ ENGLISH = Vocabulary(
         ^(?:work (?:together )?on|work out|sort out|fill (?:in|out)|reach out|loop in|come up with)
         ^(?:follow|set|draw|type|write|catch|sync|sign|back|line)(?: it| that)? up
         ^(?:(?:turn|hand) in|go (?:over|through)|get hold of|(?:get|have) (?-i:[A-Z]\w+))
-        ^(?:have|set|move|push|delay|postpone) (?:an?|the|another) (?:\w+ )?(?:call|meeting|demo)
+        ^(?:have|set|move|push|delay) (?:an?|the|another) (?:\S+ ){0,3}(?:call|meeting|demo)
+        ^(?:have a (?:\w+ )?(?:chat|discussion|conversation)|touch base|(?:stop|come|drop) by)
+        ^(?:see (?:if|whether)|keep track of|deal with|work (?:together|with))
+        ^(?:have|get) (?:\w+ ){1,3}(?:\w{2,}ed|done|ready|sent)
         ^(?:get (?:back to|with)|get in touch|get together|put together|pull together|take care of)
         ^(?:let (?:\w+ ){1,2}know|give \w+ a (?:call|ring)|keep \w+ (?:posted|informed|updated))
         ^(?:(?:talk|speak|chat|sit down) (?:to|with)|make sure|think about|(?:focus|concentrate) on)
@@ -100,13 +113,17 @@ ENGLISH = Vocabulary(
         (?:my|your) (?:screen|camera|mic|microphone)|(?:next|previous|this|last) slide|(?:un)?mute
         ^(?:open|close|shut|get|dim) the (?:door|window|blinds|lights?|meeting)|whiteboard
         ^(?:open|pull up|bring up) (?:the|my) (?:\w+ )?(?:deck|file|presentation|slides|spreadsheet)
-        ^(?:get back to work|give \w+ a hand)
+        ^(?:get back to work|give \w+ a hand|let (?:me|us) know$|meet(?: you| again)+(?! on| at))
+        ^(?:end|finish|adjourn) (?:the|this) meeting|to an? (?:end|close)
         ^(?:move on|carry on|hold on|hang on|wrap|get started$|get going|kick (?:\w+ )?off|recap)
         ^(?:start|begin|finish|stop|continue)(?: with| by| off| there| here| the meeting|$)
-        ^(?:repeat|speak up|introduce (?:my|your|our)sel\w+|call it|leave it|take (?:the )?notes)
+        ^(?:repeat|speak up|introduce (?:my|your|our)sel\w+|call it|leave it|finish up with)
+        ^(?:take (?:the )?(?:notes|minutes)|write (?:it |that )?down|turn (?:it )?over to)
+        ^(?:invite .+ to (?:present|speak|talk)|inform you (?:about|that))
         ^(?:(?:walk|take|talk|run) (?:you|us|me) through|(?:tell|show) (?:you|us|me)|explain)
         ^(?:talk about|hand (?:it )?over|give (?:me|us) (?:a|one) (?:sec|second|minute|moment))
-        ^(?:ask (?:you )?a question|take care$|look forward|catch you|talk to you$|play|watch)
+        ^(?:ask (?:you )?(?:a question|something)|take care$|look forward|catch you)
+        ^(?:talk to you$|play|watch)|the floor$|your help$|if you need (?:\w+ )?help
         any (?:other |further )?questions|^keep(?! \w+ (?:posted|informed|updated))|my regards
         my (?:kids?|son|daughter|wife|husband|mum|mom|dad|parents|family|dog)|the (?:beach|gym)
     """),

@@ -49,9 +49,10 @@ PORTUGUESE = Vocabulary(
         talvez|se calhar|quem sabe|pode ser que|espero que
         (?:como|quando|onde|quanto|quem|o que|por que|é que|sempre que|se)$
     """),
-    leading_conditions=compile_phrases("(?:se|caso) [^,]{1,80}(?=,)"),
+    leading_conditions=compile_phrases(r"(?:^|(?<=, )|(?<=\be ))(?:se|caso) [^,]{1,80}(?=,)"),
     clause_boundaries=compile_phrases(r"""
-        porque|pois|mas|já que|assim que|logo que|para que|senão|portanto|obrigad[oa]|e depois|e aí
+        porque|pois|mas|já que|assim que|logo que|para que|senão|portanto|obrigad[oa]
+        e (?:depois|aí|não)
         (?:se|quando) (?:\w+ )?(?:puder|quiser)\w*|se possível|e (?:eu|tu|você|ele|ela|nós|a gente)
         (?<=, )(?:eu|tu|você|ele|ela|nós|a gente|que|assim|então|aí|é|está|tá|pode ser|ok|não(?!,))
     """),
@@ -64,7 +65,8 @@ PORTUGUESE = Vocabulary(
     non_task_contexts=compile_phrases(r"""
         sempre|normalmente|geralmente|às vezes|tod[oa]s [oa]s (?:dias|semanas|meses|anos)
         tod[oa] (?:dia|semana|mês|ano)|há \w+ (?:anos|meses)|agora|aqui|rapidinho|um dia|no chat
-        pergunto-me|me pergunto
+        pergunto-me|me pergunto|daqui a pouco|de vez em quando|fazer (?:a )?minha apresentação
+        dev(?:er)?ias? visitar
     """),
     title_rewrites=[
         # A subject can follow its verb: "envio eu a proposta".
@@ -83,6 +85,8 @@ PORTUGUESE = Vocabulary(
         ^(?:falar (?:sobre|d[eoa]s?|mais|um pouco)|passar (?:a palavra|ao?s? próxim\w+|ao|à))
         ^(?:fazer (?:uma pergunta|sentido|parte|anos)|pedir desculpas?|tirar férias|ver (?:que|bem))
         ^trabalhar (?:com|em|para)|abraços?|beijos?|cumprimentos|^manter
+        ^(?:tomar|tirar) notas?|^(?:encerrar|terminar) a reunião
+        se (?:você )?precisar(?:es)? de ajuda
         (?:meus?|minhas?) (?:filh[oa]s?|mãe|pais?|mulher|marido|família)|praia|o (?:jogo|filme)
     """),
     agenda_phrases=compile_phrases(

@@ -6,6 +6,7 @@ from minuta.nlp.notes.vocabulary.base import VerbForm, Verbs
 from minuta.nlp.notes.vocabulary.conjugation import (
     Conjugation,
     index_conjugations,
+    inflect_participle,
     parse_replacements,
     replace_ending,
 )
@@ -20,21 +21,22 @@ DOCUMENT_VERBS = split_words("""
 """)
 TASK_VERBS = DOCUMENT_VERBS | split_words("""
     acionar acompanhar adiar agendar alinhar anunciar apurar auditar avaliar averiguar avisar
-    cadastrar calcular cancelar cobrar coletar combinar comparar compilar comunicar configurar
-    confirmar consertar consultar contactar contatar contratar convidar convocar coordenar cotar
-    criar definir desmarcar divulgar documentar encomendar entrevistar esclarecer estimar facturar
-    faturar identificar implementar informar instalar investigar levantar ligar mapear marcar migrar
-    negociar notificar orçamentar orçar organizar pedir perguntar pesquisar planear planejar
-    priorizar providenciar reagendar recolher recrutar reembolsar registar registrar remarcar
-    renegociar renovar reservar resolver responder retornar reunir solicitar telefonar testar
+    cadastrar calcular cancelar cobrar coletar combinar comparar compilar comprar comunicar
+    configurar confirmar consertar consultar contactar contatar contratar convidar convocar
+    coordenar cotar criar definir desmarcar divulgar documentar encomendar entrevistar esclarecer
+    estimar facturar faturar identificar implementar informar instalar investigar levantar ligar
+    mapear marcar migrar negociar notificar obter orçamentar orçar organizar pedir perguntar
+    pesquisar planear planejar priorizar providenciar reagendar recolher recrutar reembolsar
+    registar registrar remarcar renegociar renovar reservar resolver responder retornar reunir
+    solicitar telefonar testar
 """)
 GENERAL_VERBS = split_words("""
     abrir acabar acertar acrescentar adicionar ajudar alterar apagar apresentar arranjar arrumar
-    buscar chamar colocar começar comprar construir conversar cuidar dar decidir desenhar
-    desenvolver discutir escolher estudar exportar falar fazer fechar gerar importar incluir iniciar
-    juntar lançar ler levar liberar listar mostrar mudar obter olhar passar pegar pôr procurar
-    produzir propor reduzir remover repassar separar subir substituir tirar trabalhar transferir
-    tratar trazer treinar trocar ver visitar
+    buscar chamar colocar começar construir conversar cuidar dar decidir desenhar desenvolver
+    discutir escolher estudar exportar falar fazer fechar gerar importar incluir iniciar juntar
+    lançar ler levar liberar listar mostrar mudar olhar passar pegar pôr procurar produzir propor
+    reduzir remover repassar separar subir substituir tirar trabalhar transferir tratar trazer
+    treinar trocar ver visitar
 """)
 STATIVE_VERBS = split_words("""
     achar acontecer acreditar admitir adorar agradecer aproveitar chegar chover concordar conhecer
@@ -55,6 +57,10 @@ THIRD_PERSON_ENDINGS = parse_replacements("""
 # From the first person of an -ar verb.
 SUBJUNCTIVE_ENDINGS = parse_replacements("dou:dê co:que go:gue ço:ce o:e")
 FUTURE_STEM_ENDINGS = parse_replacements("fazer:far trazer:trar pôr:por")
+PARTICIPLE_ENDINGS = parse_replacements("""
+    fazer:feito screver:scrito rever:revisto abrir:aberto apagar:apagado pagar:pago
+    entregar:entregue pôr:posto por:posto uir:uído ar:ado er:ido ir:ido
+""")
 # An infinitive loses its "r" before "-lo" and "-la": "enviá-la", "fazê-lo".
 CLITIC_INFINITIVE_ENDINGS = parse_replacements("á:ar ê:er í:ir i:ir")
 # These cannot be endings: "escrever" is not a compound of "ver".
@@ -79,6 +85,7 @@ def conjugate_verb(infinitive: str) -> Conjugation:
     else:
         subjunctive = replace_ending(first, {"o": "a"})
     return {
+        VerbForm.PARTICIPLE: inflect_participle(replace_ending(infinitive, PARTICIPLE_ENDINGS)),
         VerbForm.FIRST_PERSON: [first, f"{future_stem}ei"],
         VerbForm.SECOND_PERSON: [f"{present_stem}s", f"{future_stem}ás"],
         VerbForm.THIRD_PERSON: [third, f"{present_stem}m", f"{future_stem}á", f"{future_stem}ão"],

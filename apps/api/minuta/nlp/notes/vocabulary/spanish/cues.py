@@ -1,7 +1,14 @@
 """The Spanish constructions that introduce an action."""
 
 from minuta.nlp.notes.vocabulary.base import ActionKind, Cue, VerbForm
-from minuta.nlp.notes.vocabulary.patterns import CLAUSE_START, DATE_MASK, NAME, join_alternatives
+from minuta.nlp.notes.vocabulary.patterns import (
+    CLAUSE_START,
+    DATE_MASK,
+    IN_QUESTION,
+    NAME,
+    SHORT_PHRASE,
+    join_alternatives,
+)
 
 DELIVERABLE = join_alternatives("""
     acta|acuerdo|agenda|archivo|borrador|cifra|contrato|cotización|cronograma|diapositiva|documento
@@ -12,39 +19,47 @@ ADVERB = join_alternatives(rf"""
     además|después|entonces|luego|mism[oa]|primero|también|todavía|ya|por favor|{DATE_MASK}+
 """)
 CLITIC = r"(?:me|te|se|nos|os|l[oae]s?)"
-AUXILIARY = (
-    r"(?:intentar|tratar de|tener que|necesitar|poder|volver a|(?:encargar|ocupar)[mts]e de)"
-)
+AUXILIARY = join_alternatives("""
+    intentar|tratar de|tener que|necesitar|poder|volver a|ver si puedo|(?:encargar|ocupar)[mts]e de
+""")
 ADVERBS = rf"(?: {ADVERB}){{0,3}}"
 # The words that may separate a cue from its verb.
 GAP = rf"(?:,? (?:{ADVERB}|{CLITIC}|{AUXILIARY})){{0,4}},? "
 START = rf"{CLAUSE_START}(?:(?:y|pero|pues|sí|vale|{ADVERB}) ){{0,3}}"
 # Many conjugated verbs are also nouns ("envío", "firma"), so an object has to follow.
 BEFORE_OBJECT = rf"(?=\w+ (?:{DATE_MASK}|(?:el|l[oa]s|la|una?|al?|con|eso|si|yo|tú)\b))"
-BEFORE_DELIVERABLE = rf"(?=\w+ (?:el|la|l[oa]s) {DELIVERABLE})"
-IN_QUESTION = r"(?=[^?]{0,200}\?)"
+ARTICLE = "(?:el|la|l[oa]s)"
+BEFORE_DELIVERABLE = rf"(?=\w+ {ARTICLE} {DELIVERABLE})"
 
 ROLE = r"\w+(?:dor|dora|ista)|cliente|equipo|abogad[oa]|gerente|banco|agencia"
 NAMED_PERSON = rf"(?:{START}|(?:y|que) ){NAME}"
 SUBJECT = rf"(?:él|ella|(?<!creo que )(?:el|la) (?:{ROLE})|{NAMED_PERSON}){ADVERBS}"
+PASSIVE = (
+    rf"(?:{START}|(?:y|pero|que) )(?P<object>{ARTICLE}(?: (?!no |nunca )[\w-]+){{1,4}}?){ADVERBS}"
+)
+APPOINTMENT = r"(?=una (?:\w+ )?(?:llamada|videollamada|reunión|demo|charla|entrevista|visita)\b)"
+AVAILABLE = r"(?:(?:tiene[sn]?|tenéis) (?:tiempo|disponibilidad)|está\w* (?:disponible|libre)s?)"
 
 COMMITMENT = r"(?:voy a|prometo|me (?:encarg|ocup)(?:o|aré)(?: yo)? de|me comprometo a|qued[oé] en)"
 OFFER = r"(?:puedo|debo|tengo que|tendré que|necesito|déj[ae]me)"
 REQUEST = join_alternatives(rf"""
-    puedes|podés|podrías|podéis|podríais|vas a|vais a|(?:te|le) importa(?:ría)?
+    puedes|podés|podrías|podéis|podríais|(?:te|le) importa(?:ría)?
     te (?:encargas|ocupas)(?: tú)? de|quién se (?:encarga|ocupa) de
-    usted(?:es)? (?:pueden?|podrían?|van? a)
+    usted(?:es)? (?:pueden?|podrían?)|(?:agradecería|sería (?:bueno|genial)) si pudiera[sn]?
     (?:{START}|alguien |quién )(?:{CLITIC} ){{0,2}}(?:pueden?|podrían?)(?: usted)?{IN_QUESTION}
     no (?:te |se )?olvide[sn]?(?: de)?|acuérdate de|recuerda|favor de
 """)
+DELEGATION = r"(?:vas a|vais a|usted(?:es)? van? a|(?:te|os) toca|tu tarea (?:es|será))"
 OBLIGATION = join_alternatives("""
     ten(?:dr)?emos que|necesitamos|debemos|hay que|habrá que|alguien tiene que
     falta(?! decidir| definir)|(?:siguiente|próximo) paso es
 """)
 PLAN = r"(?:vamos a|quedamos en|acordamos|decidimos|hemos (?:decidido|acordado))"
+PROPOSAL = rf"(?:podemos|(?:es|sería) posible|(?:te|os|les?) parece|{AVAILABLE} para){IN_QUESTION}"
 SUGGESTION = join_alternatives("""
-    podemos|podríamos|deberíamos|deberías|habría que|conviene|sería bueno|quiero|me gustaría
+    podemos|podríamos|deberíamos|deberías|habría que|conviene|sería bueno|sugiero|propongo
 """)
+WISH = "(?:quiero|quisiera|me gustaría)"
 ASSIGNMENT = join_alternatives("""
     van? a|tienen? que|deben?|se (?:encarga|ocupa)(?:rá)?n? de|qued[aó] en|es responsable de
 """)
@@ -59,6 +74,7 @@ CUES = [
     Cue(ActionKind.COMMITMENT, VerbForm.FIRST_PERSON, rf"(?:{START}{BEFORE_OBJECT}|(?=\w+ré\b))"),
     Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),
     Cue(ActionKind.REQUEST, VerbForm.INFINITIVE, REQUEST + GAP),
+    Cue(ActionKind.DELEGATION, VerbForm.INFINITIVE, DELEGATION + GAP),
     Cue(
         ActionKind.REQUEST,
         VerbForm.SUBJUNCTIVE,
@@ -72,7 +88,42 @@ CUES = [
     ),
     Cue(ActionKind.INSTRUCTION, VerbForm.INFINITIVE, rf"(?:(?:tienes|tenéi?s) que|debes){GAP}"),
     Cue(ActionKind.OBLIGATION, VerbForm.INFINITIVE, OBLIGATION + GAP),
+    Cue(
+        ActionKind.OBLIGATION,
+        VerbForm.PARTICIPLE,
+        rf"{PASSIVE} (?:tienen? que (?:ser|estar|quedar)|deben? (?:ser|quedar)) ",
+    ),
+    Cue(
+        ActionKind.OBLIGATION,
+        VerbForm.INFINITIVE,
+        "necesit(?:o|amos) saber ",
+        implied_verb="averiguar",
+    ),
+    Cue(ActionKind.PROPOSAL, VerbForm.INFINITIVE, PROPOSAL + GAP),
+    Cue(
+        ActionKind.PROPOSAL,
+        VerbForm.PLURAL_PRESENT,
+        rf"(?:qué tal|(?:qué )?(?:te|os|les?) parece) si{GAP}",
+    ),
+    Cue(
+        ActionKind.PROPOSAL,
+        VerbForm.INFINITIVE,
+        rf"(?:qué tal|{AVAILABLE} para{IN_QUESTION}) {APPOINTMENT}",
+        implied_verb="agendar",
+    ),
     Cue(ActionKind.PLAN, VerbForm.INFINITIVE, PLAN + GAP),
+    Cue(
+        ActionKind.PLAN,
+        VerbForm.PARTICIPLE,
+        rf"{PASSIVE} (?:serán?|van? a ser) ",
+        needs_task_verb=True,
+    ),
+    Cue(
+        ActionKind.PLAN,
+        VerbForm.THIRD_PERSON,
+        rf"{PASSIVE} se (?!reun|encarg|ocup)(?=\w+rán?\b)",
+        needs_task_verb=True,
+    ),
     Cue(ActionKind.PLAN, VerbForm.PLURAL_FUTURE, ""),
     Cue(ActionKind.PLAN, VerbForm.PLURAL_PRESENT, "", needs_future_date=True),
     Cue(
@@ -94,7 +145,20 @@ CUES = [
         needs_future_date=True,
         implied_verb="entregar",
     ),
+    Cue(
+        ActionKind.ALLOCATION,
+        VerbForm.INFINITIVE,
+        rf"(?:te toca|a {NAME} le toca)n? (?={ARTICLE} )",
+        implied_verb="asumir",
+    ),
+    Cue(
+        ActionKind.ALLOCATION,
+        VerbForm.INFINITIVE,
+        rf"y (?:para )?(?:ti|tú|usted|{NAME}), (?={ARTICLE}{SHORT_PHRASE})",
+        implied_verb="asumir",
+    ),
     Cue(ActionKind.SUGGESTION, VerbForm.INFINITIVE, SUGGESTION + GAP, needs_listed_verb=True),
+    Cue(ActionKind.WISH, VerbForm.INFINITIVE, WISH + GAP, needs_listed_verb=True),
     Cue(
         ActionKind.INSTRUCTION,
         VerbForm.IMPERATIVE,

@@ -49,9 +49,9 @@ SPANISH = Vocabulary(
         (?:cómo|cuándo|cuando|dónde|cuánto|quién|qué|lo que|siempre que|si)(?: \w{2,3})?$
         quizás?|tal vez|a lo mejor|puede que|espero que
     """),
-    leading_conditions=compile_phrases("si [^,]{1,80}(?=,)"),
+    leading_conditions=compile_phrases(r"(?:^|(?<=, )|(?<=\by ))si [^,]{1,80}(?=,)"),
     clause_boundaries=compile_phrases(r"""
-        porque|pues|pero|ya que|así que|en cuanto|para que|aunque|gracias|y luego|y después|y así
+        porque|pues|pero|ya que|así que|en cuanto|para que|aunque|gracias|y (?:luego|después|así|no)
         (?:si|cuando) (?:pued|quier)\w+|si es posible|si (?:te|os|les?) parece
         y (?:yo|tú|usted|él|ella|nosotros)|y(?: (?:te|se|os))? l[oa]s?(?= \w+(?:o|ré)$)
         (?<=, )(?:yo|tú|usted|él|ella|nosotros|que|así|entonces|es|está|vale|ok|no(?!,))
@@ -67,7 +67,8 @@ SPANISH = Vocabulary(
     non_task_contexts=compile_phrases(r"""
         siempre|normalmente|generalmente|a veces|tod[oa]s l[oa]s (?:días|semanas|meses|años)
         cada (?:día|semana|mes|año)|desde hace|ahora|aquí|un (?:momento|segundo)|algún día
-        en el chat|me llamo|me pregunto
+        en el chat|me llamo|me pregunto|en unos minutos|de vez en cuando|hacer mi presentación
+        deberías visitar
     """),
     title_rewrites=[
         # A subject can follow its verb: "envío yo la oferta".
@@ -91,6 +92,7 @@ SPANISH = Vocabulary(
         ^(?:hacer (?:una pregunta|falta|calor|frío|una? (?:mes|año|semana|rato|día))|pedir perdón)
         ^(?:dar (?:las gracias|la bienvenida|igual|la impresión|cuenta)|preguntar si$|presentar a)
         ^trabajar (?:con|para)|^pedir disculpas|abrazos?|besos?|saludos?|^mantener
+        ^tomar notas?|^(?:levantar|terminar) la (?:reunión|sesión)|si necesita[sn]? ayuda
         mis? (?:hij[oa]s?|madre|padres?|mujer|marido|familia)|playa|el partido|la película
     """),
     agenda_phrases=compile_phrases(

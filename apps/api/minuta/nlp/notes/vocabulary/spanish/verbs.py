@@ -6,6 +6,7 @@ from minuta.nlp.notes.vocabulary.base import VerbForm, Verbs
 from minuta.nlp.notes.vocabulary.conjugation import (
     Conjugation,
     index_conjugations,
+    inflect_participle,
     parse_replacements,
     replace_ending,
 )
@@ -20,19 +21,19 @@ DOCUMENT_VERBS = split_words("""
 """)
 TASK_VERBS = DOCUMENT_VERBS | split_words("""
     aclarar agendar anunciar aplazar arreglar auditar averiguar avisar calcular cancelar cobrar
-    comparar comunicar concertar configurar confirmar consultar contactar contestar contratar
-    convocar coordinar cotizar crear definir documentar entrevistar estimar evaluar facturar
-    gestionar identificar implementar informar instalar investigar invitar llamar migrar negociar
-    notificar organizar pedir planear planificar posponer preguntar presupuestar priorizar programar
-    reclamar recopilar reembolsar registrar renegociar renovar reparar reprogramar reservar resolver
-    responder reunir solicitar solucionar telefonear tramitar
+    comparar comprar comunicar concertar configurar confirmar consultar contactar contestar
+    contratar convocar coordinar cotizar crear definir documentar entrevistar estimar evaluar
+    facturar gestionar identificar implementar informar instalar investigar invitar llamar migrar
+    negociar notificar obtener organizar pedir planear planificar posponer preguntar presupuestar
+    priorizar programar reclamar recopilar reembolsar registrar renegociar renovar reparar
+    reprogramar reservar resolver responder reunir solicitar solucionar telefonear tramitar
 """)
 GENERAL_VERBS = split_words("""
-    abrir acabar agregar añadir ayudar borrar buscar cambiar cerrar comenzar comprar conseguir
-    construir dar decidir desarrollar discutir diseñar elegir eliminar empezar encargar estudiar
-    exportar generar hablar hacer incluir iniciar lanzar leer llenar llevar mirar modificar montar
-    mostrar mover obtener ocupar pasar poner presentar probar producir proponer quitar recoger
-    reducir repasar sacar subir sustituir trabajar traer transferir visitar
+    abrir acabar agregar añadir ayudar borrar buscar cambiar cerrar comenzar conseguir construir dar
+    decidir desarrollar discutir diseñar elegir eliminar empezar encargar estudiar exportar generar
+    hablar hacer incluir iniciar lanzar leer llenar llevar mirar modificar montar mostrar mover
+    ocupar pasar poner presentar probar producir proponer quitar recoger reducir repasar sacar subir
+    sustituir trabajar traer transferir visitar
 """)
 STATIVE_VERBS = split_words("""
     admitir agradecer conocer costar crecer creer decir depender descansar disfrutar dormir encantar
@@ -55,6 +56,9 @@ FIRST_PERSON_ENDINGS = parse_replacements("""
 SUBJUNCTIVE_ENDINGS = parse_replacements("doy:dé guo:güe co:que go:gue zo:ce o:e")
 IMPERATIVE_ENDINGS = parse_replacements("hace:haz pone:pon tiene:tén")
 FUTURE_STEM_ENDINGS = parse_replacements("hacer:har poner:pondr tener:tendr")
+PARTICIPLE_ENDINGS = parse_replacements("""
+    hacer:hecho scribir:scrito abrir:abierto poner:puesto solver:suelto ar:ado er:ido ir:ido
+""")
 CLITICS = r"(?:me|te|se|nos|os)?(?:l[oae]s?)?"
 INFINITIVE = re.compile(rf"(\w*?)([aeiáéí]r){CLITICS}")
 IMPERATIVE_WITH_CLITICS = re.compile(rf"(\w{{2,}}?){CLITICS}")
@@ -70,6 +74,7 @@ def conjugate_verb(infinitive: str) -> Conjugation:
     voseo = replace_ending(infinitive, {"ar": "á", "er": "é", "ir": "í"})
     imperatives = [replace_ending(third, IMPERATIVE_ENDINGS), subjunctive, f"{subjunctive}n"]
     return {
+        VerbForm.PARTICIPLE: inflect_participle(replace_ending(infinitive, PARTICIPLE_ENDINGS)),
         VerbForm.FIRST_PERSON: [first, f"{future_stem}é"],
         VerbForm.SECOND_PERSON: [f"{third}s", f"{voseo}s", f"{future_stem}ás"],
         VerbForm.THIRD_PERSON: [third, f"{third}n", f"{future_stem}á", f"{future_stem}án"],

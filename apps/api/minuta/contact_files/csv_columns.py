@@ -17,6 +17,7 @@ class ColumnKind(Enum):
     LAST_NAME = auto()
     NAME_SUFFIX = auto()
     EMAIL = auto()
+    EMAIL_DISPLAY_NAME = auto()
     PHONE = auto()
     COMPANY = auto()
     NOTES = auto()
@@ -46,13 +47,18 @@ PATTERN_SOURCES = {
         (?:contact)?(?:first|given|fore)name|first|primeironome|nomeproprio|primernombre
         |nombredepila
     """,
-    ColumnKind.MIDDLE_NAME: "(?:middle|additional)name|nomedomeio|segundonome|segundonombre",
+    ColumnKind.MIDDLE_NAME: """
+        (?:middle|additional)name|nomedomeio|segundonome|outrosnomes|segundonombre
+    """,
     ColumnKind.LAST_NAME: """
         (?:contact)?(?:last|family|sur)name|last|sobrenomes?|ultimonome
         |(?:primer|segundo)?apellidos?(?:paterno|materno)?
     """,
     ColumnKind.NAME_SUFFIX: "(?:name)?suffix|sufixo|sufijo",
     ColumnKind.EMAIL: f"{QUALIFIERS}(?:e?mails?|correos?|correio|enderecoeletronico){QUALIFIERS}",
+    ColumnKind.EMAIL_DISPLAY_NAME: """
+        emaildisplayname|nomeparaexibicaodoemail|nombre(?:depantalla|paramostrar)del?correo.*
+    """,
     ColumnKind.PHONE: f"""
         {QUALIFIERS}
         (?:(?:tele)?(?:phone|fone|fono)s?|tel|telf|tlf|mobile|cell?|celular|movil|telemovel
@@ -72,18 +78,19 @@ PATTERN_SOURCES = {
     ColumnKind.IGNORED: """
         (?:record|owner|contact|(?:primary|associated)*company)?ids?|id(?:de|do)registro|version
         |createdat|updatedat|photo|fileas|initials|iniciais|iniciales|private|sensitivity
-        |sensibilidade|confidencialidad|emaildisplayname|tipode(?:email|correo).*
+        |sensibilidade|confidencialidad|tipode(?:email|correo).*
         |(?:email|phone|website|relation|event|customfield|im)(?:type|label)
-        |nomeparaexibicaodoemail|nombre(?:depantalla|paramostrar)del?correo.*
     """,
 }
 PATTERNS = {kind: re.compile(source, re.VERBOSE) for kind, source in PATTERN_SOURCES.items()}
+CONTACT_KEYS = {"contact", "contato", "contacto"}
+CLIENT_KEYS = {"client", "cliente", "customer"}
 
 
 def classify_columns(headers: Sequence[str], region: str | None) -> list[ColumnKind]:
     keys = [re.sub("[^a-z]", "", fold_text(header[:MAX_HEADER_LENGTH])) for header in headers]
     kinds = [_classify_key(key) for key in keys]
-    overrides = _resolve_ambiguous_keys(kinds, region)
+    overrides = _resolve_ambiguous_keys(keys, kinds, region)
     return [overrides.get(key, kind) for key, kind in zip(keys, kinds, strict=True)]
 
 
@@ -92,15 +99,19 @@ def _classify_key(key: str) -> ColumnKind:
     return next(matches, ColumnKind.DETAIL)
 
 
-def _resolve_ambiguous_keys(kinds: list[ColumnKind], region: str | None) -> dict[str, ColumnKind]:
+def _resolve_ambiguous_keys(
+    keys: list[str], kinds: list[ColumnKind], region: str | None
+) -> dict[str, ColumnKind]:
     """Return the kinds of the headers whose meaning depends on the other columns."""
     overrides: dict[str, ColumnKind] = {}
     # "Apelido" is a last name in Portugal and a nickname in Brazil.
     if ColumnKind.LAST_NAME not in kinds and region != "BR":
         overrides["apelido"] = ColumnKind.LAST_NAME
     if ColumnKind.NAME not in kinds and ColumnKind.FIRST_NAME not in kinds:
-        name_keys = ["contact", "contato", "contacto", "client", "cliente", "customer"]
-        overrides |= dict.fromkeys(name_keys, ColumnKind.NAME)
+        overrides |= dict.fromkeys(CONTACT_KEYS | CLIENT_KEYS, ColumnKind.NAME)
+        # Beside a phone column, "Contato" is a person, and "Cliente" is their company.
+        if ColumnKind.PHONE in kinds and CONTACT_KEYS.intersection(keys):
+            overrides |= dict.fromkeys(CLIENT_KEYS, ColumnKind.COMPANY)
     elif ColumnKind.PHONE not in kinds:
         overrides |= dict.fromkeys(["contato", "contacto", "contactnumber"], ColumnKind.PHONE)
     return overrides

@@ -6,16 +6,22 @@ from collections.abc import Iterator, Mapping
 from minuta.contact_files.csv_columns import ColumnKind
 from minuta.contact_files.csv_tables import Cell, read_rows
 from minuta.contact_files.types import ContactEntry, LabeledValue
+from minuta.parsing.phones import restore_numeric_phone
 
-# What people type, and what Outlook writes, in a cell that has no value.
+# What people type, and what Outlook and Google write, in a cell that has no value.
 PLACEHOLDER = re.compile(
     r"[-–—?.]+|#?n/[ad]|null|none|0/0/0+|unspecified|não especificado|sin especificar"
-    r"|não tem|no tiene",
+    r"|não tem|no tiene|\* my ?contacts",
     re.IGNORECASE,
 )
 # Google joins the values of one cell with ":::".
 EMAIL_SEPARATOR = re.compile(r":::|[;,|\n]|\s/\s")
 PHONE_SEPARATOR = re.compile(r":::|[;|\n]|,\s|\s/\s")
+# For a colleague, Outlook exports an X.500 path as the address, and "Ana (ana@alder.example)" as
+# its display name.
+EXCHANGE_PATH = re.compile(r"/o=.*/cn=", re.IGNORECASE)
+DISPLAYED_ADDRESS = re.compile(r"\(([^()@\s]+@[^()@\s]+)\)")
+ACCOUNT_EXPORT_HEADERS = {"id", "ownerid", "version", "fullname"}
 
 
 def read_csv_entries(text: str, region: str | None) -> Iterator[ContactEntry]:
@@ -23,27 +29,40 @@ def read_csv_entries(text: str, region: str | None) -> Iterator[ContactEntry]:
         entry = ContactEntry(row_number, name=_build_name(cells))
         text_by_header = {cell.header.lower(): cell.text for cell in cells}
         for cell in cells:
-            _add_cell(entry, cell, _build_label(cell.header, text_by_header))
+            _add_cell(entry, cell, _build_label(cell.header, text_by_header), region)
+        entry.emails = entry.emails or _list_displayed_addresses(cells)
+        entry.is_from_account_export = ACCOUNT_EXPORT_HEADERS.issubset(text_by_header)
         yield entry
 
 
-def _add_cell(entry: ContactEntry, cell: Cell, label: str) -> None:
+def _add_cell(entry: ContactEntry, cell: Cell, label: str, region: str | None) -> None:
     text = cell.text.strip()
     match cell.kind:
         case ColumnKind.NOTES:
             entry.notes.append(cell.text)
-        case _ if PLACEHOLDER.fullmatch(text):
+        case _ if PLACEHOLDER.fullmatch(text) or EXCHANGE_PATH.match(text):
             pass
         case ColumnKind.EMAIL:
             entry.emails += _split_values(label, text, EMAIL_SEPARATOR)
         case ColumnKind.PHONE:
-            entry.phones += _split_values(label, text, PHONE_SEPARATOR)
+            entry.phones += _split_values(
+                label, restore_numeric_phone(text, region), PHONE_SEPARATOR
+            )
         case ColumnKind.COMPANY if entry.company_name in {"", text}:
             entry.company_name = text
         case ColumnKind.COMPANY | ColumnKind.DETAIL:
             entry.details.append(LabeledValue(label, text))
         case ColumnKind.NAME if text not in entry.name:
             entry.details.append(LabeledValue(label, text))
+
+
+def _list_displayed_addresses(cells: list[Cell]) -> list[LabeledValue]:
+    return [
+        LabeledValue(cell.header, address)
+        for cell in cells
+        if cell.kind is ColumnKind.EMAIL_DISPLAY_NAME
+        for address in DISPLAYED_ADDRESS.findall(cell.text)
+    ]
 
 
 def _build_name(cells: list[Cell]) -> str:

@@ -43,7 +43,7 @@ def read_rows(text: str, region: str | None) -> Iterator[tuple[int, list[Cell]]]
     header_row = _find_header_row(text[:HEADER_SEARCH_LENGTH], region)
     row_number = 0
     try:
-        # Without strict, an unclosed quote would silently swallow all later rows.
+        # Without strict, an unclosed quote would put all later rows into one cell.
         rows = _split_rows(text, header_row.delimiter, strict=True)
         for row_number, row in enumerate(rows, start=1):
             if row_number > header_row.row_number and _holds_data(row, header_row):

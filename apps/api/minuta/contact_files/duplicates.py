@@ -50,7 +50,8 @@ class ContactIndex:
 
     def find_duplicate(self, contact: ImportedContact) -> Duplicate | None:
         keys = [(MatchedField.EMAIL, email) for email in contact.emails]
-        if contact.phone:
+        # Without its extension, the stored number is a switchboard that colleagues share.
+        if contact.phone and not contact.has_phone_extension:
             keys.append((MatchedField.PHONE, contact.phone))
         for field, value in keys or [(MatchedField.NAME, build_name_key(contact.full_name))]:
             if match := self._contact_by_key.get((field, value)):
@@ -70,8 +71,10 @@ def separate_duplicates(
     for contact in contacts:
         if duplicate := index.find_duplicate(contact):
             duplicates.append(duplicate)
-        else:
-            new_contacts.append(contact)
+            continue
+        new_contacts.append(contact)
+        # The rows of an account export are distinct records, even when they share a field.
+        if not contact.is_from_account_export:
             index.add_contact(
                 KnownContact(contact.full_name, contact.email, contact.phone, contact.row_number)
             )

@@ -23,6 +23,7 @@ class ContactEntry:
     # Values for which a contact has no field, such as a job title or a postal address.
     details: list[LabeledValue] = field(default_factory=list)
     is_damaged: bool = False
+    is_from_account_export: bool = False
 
 
 @dataclass(frozen=True)
@@ -35,6 +36,8 @@ class ImportedContact:
     company_name: str | None
     notes: str
     has_unusable_phone: bool
+    has_phone_extension: bool
+    is_from_account_export: bool
 
     @property
     def email(self) -> str | None:

@@ -23,6 +23,7 @@ MOBILE_LABEL = re.compile(r"mobile|cel|m[oó]vil|telem[oó]vel|whatsapp|iphone",
 NON_VOICE_LABEL = re.compile(r"fax|pager", re.IGNORECASE)
 # E.164 has no room for anything else, such as an extension or a remark.
 PLAIN_PHONE = re.compile(r"[^A-Za-z#,;]*")
+PHONE_EXTENSION = re.compile(r"(?:[,;#x]|ext[a-z]{0,6}[.=:]?) ?\d{1,6}$", re.IGNORECASE)
 
 
 def validate_entry(entry: ContactEntry, region: str | None) -> ImportedContact | RowError:
@@ -38,7 +39,8 @@ def _build_contact(entry: ContactEntry, region: str | None) -> ImportedContact:
     email = next(iter(emails.values()), None)
     phone_candidates = _rank_phones(entry.phones)
     phones = _parse_values(phone_candidates, partial(parse_phone, region=region))
-    phone = next(iter(phones.values()), None)
+    phone_text = next(iter(phones), "")
+    phone = phones.get(phone_text)
 
     stored_texts = {text for text in emails if emails[text] == email}
     stored_texts |= {
@@ -54,6 +56,8 @@ def _build_contact(entry: ContactEntry, region: str | None) -> ImportedContact:
         company_name=entry.company_name or None,
         notes=_build_notes(entry.notes, other_values + entry.details),
         has_unusable_phone=bool(phone_candidates) and phone is None,
+        has_phone_extension=bool(PHONE_EXTENSION.search(phone_text)),
+        is_from_account_export=entry.is_from_account_export,
     )
 
 

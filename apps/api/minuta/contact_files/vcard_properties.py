@@ -19,6 +19,8 @@ from minuta.contact_files.decoding import decode_text
 LINE_ENDING = re.compile(r"\r{0,2}\n|\r")
 # Quoted-printable allows blanks after the "=" of a soft line break, and vobject does not.
 SOFT_BREAK_PADDING = re.compile(r"(?<==)[ \t]+(?=\n(?![ \t]))")
+# Android writes a custom label in a parameter syntax that no vCard version has.
+ANDROID_CUSTOM_LABEL = re.compile(r"^([^:]{1,100});X-CUSTOM\((?:[\w-]+=[\w-]+,){0,2}([^:()]*)\)")
 # Apple and Google also escape ":" and '"'.
 ESCAPED_CHARACTERS = '\\;,Nn:"'
 BINARY_PROPERTY_NAMES = {"PHOTO", "LOGO", "SOUND", "KEY", "X-MS-CARDPICTURE"}
@@ -88,7 +90,9 @@ def _add_line(card: Card, line: str) -> None:
 
 
 def _parse_property(line: str) -> Property:
-    name, parameter_lists, text, group = parseLine(line)
+    name, parameter_lists, text, group = parseLine(
+        ANDROID_CUSTOM_LABEL.sub(_convert_custom_label, line)
+    )
     parameters = _index_parameters(parameter_lists)
     types = parameters.get("type", [])
     if "quoted-printable" in types + parameters.get("encoding", []):
@@ -96,6 +100,12 @@ def _parse_property(line: str) -> Property:
     if parameters.get("pref") == ["1"]:
         types.append("pref")
     return Property(name.upper(), text, types, group and group.lower())
+
+
+def _convert_custom_label(match: re.Match[str]) -> str:
+    """Return the text of an ANDROID_CUSTOM_LABEL match with the label as a TYPE parameter."""
+    label = _decode_quoted_printable(match[2], ["utf-8"]).replace('"', "")
+    return f'{match[1]};TYPE="{label}"'
 
 
 def _index_parameters(parameter_lists: list[list[str]]) -> dict[str, list[str]]:

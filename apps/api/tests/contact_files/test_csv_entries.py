@@ -18,6 +18,11 @@ FILES_BY_SOURCE = {
         "E-mail Display Name,Gender,Private\n"
         "Ana,Reis,Alder,(415) 555-0100,0/0/00,ana@alder.example,SMTP,Ana Reis,Unspecified,False"
     ),
+    "outlook_exchange": (
+        "First Name,Last Name,Company,Business Phone,E-mail Address,E-mail Display Name\n"
+        "Ana,Reis,Alder,415-555-0100,/o=Alder/ou=Staff/cn=ana,Ana Reis (ana@alder.example)"
+    ),
+    "client_list": "Cliente;Contato;Tel.;E-Mail\nAlder;Ana Reis;4155550100;ana@alder.example",
     "hubspot": (
         "Record ID,First Name,Last Name,Email,Phone Number,Associated Company\n"
         "51,Ana,Reis,ana@alder.example,+14155550100,Alder"
@@ -69,7 +74,24 @@ def test_name_is_built_from_its_columns(text, region, expected_name):
         ("Name,Email\nAna,a@alder.example ::: b@alder.example", "Email: b@alder.example"),
         ("Name,Phone 1 - Label,Phone 1 - Value\nAna,Fax,4155550100", "Phone 1 (Fax): 4155550100"),
         ("Name,Email\nAna,N/A,without a header", "without a header"),
+        ("Name,Labels\nAna,* myContacts", ""),
     ],
 )
 def test_values_without_a_field_go_into_the_notes(text, expected_notes):
     assert read_only_contact(text).notes == expected_notes
+
+
+@pytest.mark.parametrize(
+    ("cell", "region", "expected_phone"),
+    [
+        ("1131234567.0", "BR", "+551131234567"),
+        ("912345678,00", "PT", "+351912345678"),
+        ("5511912345678", "BR", "+5511912345678"),
+        ("5511912345678", "US", "+5511912345678"),
+        ("34612345678", "BR", "+34612345678"),
+        ("51991234567", "BR", "+5551991234567"),
+        ("5,51191E+12", "BR", None),
+    ],
+)
+def test_phone_stored_as_a_number_is_restored(cell, region, expected_phone):
+    assert read_only_contact(f"Name;Phone\nAna;{cell}", region=region).phone == expected_phone

@@ -42,6 +42,12 @@ def test_best_usable_phone_is_chosen(lines):
     assert read_only_contact(build_vcard("FN:Ana", *lines)).phone == "+14155550100"
 
 
+def test_phone_with_an_android_custom_label_is_read():
+    line = "TEL;X-CUSTOM(CHARSET=UTF-8,ENCODING=QUOTED-PRINTABLE,=53=C3=A9):415-555-0100"
+
+    assert read_only_contact(build_vcard("FN:Ana", line)).phone == "+14155550100"
+
+
 @pytest.mark.parametrize(
     ("lines", "expected_notes"),
     [

@@ -90,6 +90,7 @@ def test_national_and_international_notation_are_one_phone(app):
         ("R. Costa,rui@birch.example; rui@alder.example", ["email"]),
         ("R. Costa,,(415) 555-0100", ["phone"]),
         ("RUI COSTA", ["name"]),
+        ("Rui Costa,,415-555-0100 x12", ["name"]),
         ("Rui Costa,rui@birch.example", []),
     ],
 )
@@ -99,6 +100,12 @@ def test_duplicate_of_an_account_contact(client, row, expected_fields):
     duplicates = post_import(client, HEADER + row).json["duplicates"]
 
     assert [duplicate["matchedField"] for duplicate in duplicates] == expected_fields
+
+
+def test_extensions_of_one_switchboard_are_not_duplicates(client):
+    post_import(client, HEADER + "Ana,,415-555-0100 x12\nRui,,415-555-0100 ext. 13")
+
+    assert list_contact_names(client) == ["Ana", "Rui"]
 
 
 def test_records_of_another_account_are_not_matched(client, other_client):

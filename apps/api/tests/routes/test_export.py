@@ -96,6 +96,23 @@ def test_exported_contact_imports_unchanged(client, other_client, fields):
         assert imported_contact[name] == contact[name]
 
 
+@pytest.mark.parametrize(
+    "shared_fields", [{"phone": "+14155550100"}, {"email": "sales@alder.example"}, {}]
+)
+def test_exported_contacts_that_share_a_field_are_each_imported_once(
+    client, other_client, shared_fields
+):
+    names = ["Ana Reis", "Rui Costa", "Rui Costa"]
+    for name in names:
+        client.create_contact(fullName=name, **shared_fields)
+    content = export_archive(client).read("csv/contacts.csv")
+
+    for _ in range(2):
+        post_import(other_client, content)
+
+    assert [row["fullName"] for row in other_client.list_synced_records("contact")] == names
+
+
 def test_exported_contact_imports_with_its_company(client, other_client):
     client.create_contact(companyId=client.create_company(name="@Alder")["id"])
 

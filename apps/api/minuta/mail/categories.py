@@ -16,6 +16,7 @@ SENDING_SERVICE_HEADERS = [
     "X-PM-Message-Id",
 ]
 BULK_PRECEDENCES = {"bulk", "list", "junk"}
+LIST_ADDRESS = re.compile(r"mailto:(?P<address>[\w.+-]+@[\w.-]+)")
 AUTOMATED_SENDER = re.compile(
     r"([^@]*[-_.+])?(no[-_.]?reply|do[-_.]?not[-_.]?reply|na?o[-_.]?respond(a|er)"
     r"|mailer-daemon|postmaster|bounces?|newsletters?|notifications?|notificac(ao|oes|iones))"
@@ -42,14 +43,23 @@ def categorize_message(
     # Calendar services mark a person's invitation as auto-generated.
     if _get_header(message, "Auto-Submitted").startswith("auto-") and not has_invitation:
         return MailCategory.AUTOMATED
-    if "mailto:" in _get_header(message, "List-Post"):
+    if find_list_address(message):
         return MailCategory.UNCERTAIN
+    is_reply = "In-Reply-To" in message
     has_bulk_header = any(name in message for name in BULK_HEADERS)
     if has_bulk_header or _get_header(message, "Precedence") in BULK_PRECEDENCES:
-        return MailCategory.AUTOMATED
-    if any(name in message for name in SENDING_SERVICE_HEADERS) and not has_invitation:
+        # Sales and help desk tools add bulk headers to a person's reply.
+        return MailCategory.UNCERTAIN if is_reply else MailCategory.AUTOMATED
+    has_service_header = any(name in message for name in SENDING_SERVICE_HEADERS)
+    if has_service_header and not has_invitation and not is_reply:
         return MailCategory.UNCERTAIN
     return MailCategory.PERSONAL
+
+
+def find_list_address(message: EmailMessage) -> str | None:
+    """Return the address of the discussion list or group alias that delivered message."""
+    match = LIST_ADDRESS.search(_get_header(message, "List-Post"))
+    return match["address"] if match else None
 
 
 def _is_automatic_reply(message: EmailMessage) -> bool:

@@ -20,6 +20,10 @@ def get_domain(address: str) -> str:
     return address.rpartition("@")[2]
 
 
+def is_public_provider(domain: str) -> bool:
+    return bool(PUBLIC_PROVIDER_DOMAIN.fullmatch(domain))
+
+
 def list_organization_domains(sender_address: str, own_address: str) -> list[str]:
     """Return the sender's domain and its parent domains, the most specific first.
 
@@ -27,7 +31,7 @@ def list_organization_domains(sender_address: str, own_address: str) -> list[str
     which client a message is about.
     """
     domain = get_domain(sender_address)
-    if PUBLIC_PROVIDER_DOMAIN.fullmatch(domain) or domain == get_domain(own_address):
+    if is_public_provider(domain) or domain == get_domain(own_address):
         return []
     labels = domain.split(".")
     return [".".join(labels[index:]) for index in range(len(labels) - 1)]

@@ -12,7 +12,7 @@ from functools import lru_cache
 from hashlib import sha256
 
 from minuta.mail.bodies import find_calendar_text, read_body
-from minuta.mail.categories import MailCategory, categorize_message
+from minuta.mail.categories import MailCategory, categorize_message, find_list_address
 from minuta.mail.invitations import Invitation, parse_invitation
 from minuta.mail.replies import extract_new_text
 from minuta.mail.text import normalize_line
@@ -35,6 +35,7 @@ class ParsedMessage:
     category: MailCategory
     sender_name: str | None
     sender_address: str | None
+    list_address: str | None
     subject: str
     body: str
     new_text: str
@@ -58,6 +59,7 @@ def parse_message(content: bytes, time_zone: tzinfo, now: datetime) -> ParsedMes
         category=categorize_message(message, sender_address, has_invitation=bool(invitation)),
         sender_name=sender_name or (None if valid_address else sender_address) or None,
         sender_address=valid_address,
+        list_address=find_list_address(message),
         subject=subject,
         body=body,
         new_text=extract_new_text(body, subject),

@@ -5,15 +5,10 @@ from dataclasses import dataclass, replace
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
-
-from minuta.extensions import db
-from minuta.mail.categories import MailCategory
 from minuta.mail.invitations import Invitation
 from minuta.mail.messages import ParsedMessage
 from minuta.mail.text import normalize_line, truncate_text
 from minuta.models.base import MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, MAX_URL_LENGTH
-from minuta.models.contact import Contact
 from minuta.models.inbox_item import (
     MAX_SENDER_LENGTH,
     MAX_SNIPPET_LENGTH,
@@ -29,6 +24,7 @@ from minuta.models.meeting import (
 )
 from minuta.services.inbox import add_derived_item, derive_item_id, list_used_item_ids
 from minuta.services.inbox_linking import MessageLinker
+from minuta.services.mail_filter import MailFilter
 from minuta.services.transactions import WriteTransaction
 
 UNKNOWN_SENDER = "?"
@@ -46,9 +42,11 @@ def import_mail(
 ) -> None:
     """Create an item for each important message in batch that never had one."""
     owner_id = mailbox.owner_id
+    mail_filter = MailFilter(mailbox, (mail.message for mail in batch))
     mail_by_item_id = {
         derive_item_id(owner_id, mail.message.fingerprint): mail
-        for mail in _select_important_mail(owner_id, batch)
+        for mail in batch
+        if mail_filter.is_important(mail.message)
     }
     for item_id in list_used_item_ids(owner_id, mail_by_item_id.keys()):
         del mail_by_item_id[item_id]
@@ -60,24 +58,6 @@ def import_mail(
         item = _build_item(item_id, mail)
         linker.link_item(item, mail.message)
         add_derived_item(transaction, item)
-
-
-def _select_important_mail(owner_id: UUID, batch: Sequence[ReceivedMail]) -> list[ReceivedMail]:
-    """Keep personal mail, and uncertain mail from the owner's contacts."""
-    uncertain_senders = {
-        mail.message.sender_address
-        for mail in batch
-        if mail.message.category is MailCategory.UNCERTAIN
-    }
-    query = select(Contact.email).filter_by(owner_id=owner_id)
-    known_senders = set(db.session.scalars(query.where(Contact.email.in_(uncertain_senders))))
-
-    def is_important(message: ParsedMessage) -> bool:
-        if message.category is MailCategory.UNCERTAIN:
-            return message.sender_address in known_senders
-        return message.category is MailCategory.PERSONAL
-
-    return [mail for mail in batch if is_important(mail.message)]
 
 
 def _build_item(item_id: UUID, mail: ReceivedMail) -> InboxItem:

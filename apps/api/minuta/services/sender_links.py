@@ -18,6 +18,7 @@ from minuta.models.inbox_item import InboxItem
 from minuta.models.link import Link
 from minuta.models.project import Project, ProjectStatus
 
+CONTACT_DOMAIN = func.split_part(Contact.email, "@", 2)
 IS_OPEN_DEAL = Deal.stage.not_in([DealStage.WON, DealStage.LOST])
 CONFIDENCE_BY_REASON = {
     LinkReason.EARLIER_CHOICE: 0.82,
@@ -77,12 +78,11 @@ class SenderIndex:
 
 def _load_companies_by_domain(owner_id: UUID, domains: set[str]) -> dict[str, set[UUID]]:
     """A company has its own domain and those of its contacts' addresses."""
-    contact_domain = func.split_part(Contact.email, "@", 2)
     companies = select(Company.domain, Company.id).where(
         Company.owner_id == owner_id, Company.domain.in_(domains)
     )
-    contacts = select(contact_domain, Contact.company_id).where(
-        Contact.owner_id == owner_id, contact_domain.in_(domains)
+    contacts = select(CONTACT_DOMAIN, Contact.company_id).where(
+        Contact.owner_id == owner_id, CONTACT_DOMAIN.in_(domains)
     )
     return _group_ids(companies.union(contacts))
 

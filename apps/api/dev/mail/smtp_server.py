@@ -44,7 +44,7 @@ class DirectoryHandler:
 async def start_smtp_server(
     port: int, tls_context: SSLContext, password: str, sent_directory: Path
 ) -> Server:
-    def authenticate(
+    def check_password(
         server: SMTP, session: Session, envelope: Envelope, mechanism: str, login: LoginPassword
     ) -> AuthResult:
         return AuthResult(success=login.password == password.encode(), handled=False)
@@ -56,7 +56,7 @@ async def start_smtp_server(
             tls_context=tls_context,
             require_starttls=True,
             auth_required=True,
-            authenticator=authenticate,
+            authenticator=check_password,
         )
 
     return await get_running_loop().create_server(create_protocol, "127.0.0.1", port)

@@ -35,7 +35,7 @@ class InboxReader:
     def __init__(self, login: ServerLogin, policy: ConnectionPolicy) -> None:
         self._login = login
         self._policy = policy
-        self.uid_validity = self._connect()
+        self.uid_validity = self._connect_client()
 
     def close(self) -> None:
         close_client(self._client)
@@ -52,13 +52,13 @@ class InboxReader:
             return self._fetch_batch(uids)
         except IMAPClientError:
             # Some servers close the connection when they meet a damaged message.
-            self._reconnect()
+            self._reconnect_client()
         if len(uids) == 1:
             logger.warning("The IMAP server did not return uid=%d", uids[0])
             return []
         return [message for uid in uids for message in self.fetch_messages([uid])]
 
-    def _connect(self) -> int:
+    def _connect_client(self) -> int:
         """Open INBOX read-only and return its UIDVALIDITY."""
         self._client = open_client(self._login, self._policy)
         try:
@@ -67,9 +67,9 @@ class InboxReader:
             self.close()
             raise
 
-    def _reconnect(self) -> None:
+    def _reconnect_client(self) -> None:
         self.close()
-        if self._connect() != self.uid_validity:
+        if self._connect_client() != self.uid_validity:
             raise MailError(MailErrorCode.SERVER_ERROR)
 
     def _fetch_batch(self, uids: Sequence[int]) -> list[FetchedMessage]:

@@ -36,7 +36,7 @@ def open_client(login: ServerLogin, policy: ConnectionPolicy) -> IMAPClient:
             if not client.has_capability("STARTTLS"):
                 raise MailError(MailErrorCode.TLS_FAILED)
             client.starttls(context)
-        _authenticate(client, login)
+        _authenticate_client(client, login)
     except BaseException:
         close_client(client)
         raise
@@ -49,7 +49,7 @@ def close_client(client: IMAPClient) -> None:
         client.shutdown()
 
 
-def _authenticate(client: IMAPClient, login: ServerLogin) -> None:
+def _authenticate_client(client: IMAPClient, login: ServerLogin) -> None:
     try:
         # PLAIN comes first because the LOGIN command cannot carry a non-ASCII password.
         if client.has_capability("AUTH=PLAIN"):

@@ -108,7 +108,7 @@ def _send_content(client: SMTP, content: bytes) -> None:
 def _open_session(login: ServerLogin, policy: ConnectionPolicy) -> Iterator[SMTP]:
     with (
         translate_errors(),
-        closing(connect_to_host(login, policy, partial(_connect, login, policy))) as client,
+        closing(connect_to_host(login, policy, partial(_connect_client, login, policy))) as client,
     ):
         client.ehlo()
         if login.tls_mode is TlsMode.STARTTLS:
@@ -116,14 +116,14 @@ def _open_session(login: ServerLogin, policy: ConnectionPolicy) -> Iterator[SMTP
                 raise MailError(MailErrorCode.TLS_FAILED)
             client.starttls(context=create_host_tls_context(login, policy))
             client.ehlo()
-        _authenticate(client, login)
+        _authenticate_client(client, login)
         yield client
         # The message is already accepted, so a failed QUIT must not report a failed delivery.
         with suppress(OSError):
             client.quit()
 
 
-def _connect(login: ServerLogin, policy: ConnectionPolicy, address: str) -> SMTP:
+def _connect_client(login: ServerLogin, policy: ConnectionPolicy, address: str) -> SMTP:
     if login.tls_mode is TlsMode.STARTTLS:
         client = SMTP(address, login.port, EHLO_NAME, timeout=CONNECT_TIMEOUT_SECONDS)
     else:
@@ -136,7 +136,7 @@ def _connect(login: ServerLogin, policy: ConnectionPolicy, address: str) -> SMTP
     return client
 
 
-def _authenticate(client: SMTP, login: ServerLogin) -> None:
+def _authenticate_client(client: SMTP, login: ServerLogin) -> None:
     """Log in once. SMTP.login repeats a wrong password per mechanism and accepts only ASCII."""
     mechanisms = set(client.esmtp_features.get("auth", "").upper().split())
     if "PLAIN" in mechanisms:

@@ -26,7 +26,7 @@ logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 100
 READ_TIMEOUT_SECONDS = 60
-# Renewed after each batch. It only expires when a worker dies.
+# Renewed after each batch. It only expires when a worker crashes.
 LEASE_DURATION = timedelta(minutes=5)
 TRANSIENT_ERROR_CODES = {MailErrorCode.HOST_UNREACHABLE, MailErrorCode.SERVER_ERROR}
 TRANSIENT_ERROR_ALERT_DELAY = timedelta(hours=1)

@@ -4,6 +4,7 @@ import pytest
 import time_machine
 
 from minuta.clock import get_current_time
+from tests.support.accounts import post_login
 from tests.support.api_client import (
     PASSWORD,
     build_bearer_header,
@@ -22,10 +23,6 @@ def post_registration(client, **fields):
         "timeZone": "America/Sao_Paulo",
     }
     return client.post("/auth/register", json={**defaults, **fields})
-
-
-def post_login(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
 
 
 def post_refresh(client, refresh_token):

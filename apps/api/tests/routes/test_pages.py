@@ -1,12 +1,11 @@
 """The hosted login and the password reset in Chromium, against real server processes."""
 
-import shutil
-
 import pytest
 import requests
-from playwright.sync_api import expect, sync_playwright
+from playwright.sync_api import expect
 
 from dev.processes import wait_until
+from minuta.bot.browser import launch_browser
 from tests.support.accounts import (
     NEW_PASSWORD,
     REDIRECT_URI,
@@ -24,9 +23,7 @@ pytestmark = pytest.mark.system
 
 @pytest.fixture
 def page(app):
-    executable_path = app.config["SETTINGS"].chromium_path or shutil.which("chromium")
-    with sync_playwright() as playwright:
-        browser = playwright.chromium.launch(executable_path=executable_path)
+    with launch_browser(app.config["SETTINGS"].chromium_path) as browser:
         yield browser.new_page(viewport={"width": 360, "height": 640}, locale="es-MX")
 
 

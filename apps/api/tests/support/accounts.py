@@ -1,15 +1,13 @@
 """Steps of the hosted login and the password reset."""
 
 import re
-from asyncio import get_running_loop
 from contextlib import contextmanager
-from email import message_from_bytes, policy
 from urllib.parse import parse_qsl, urlencode, urlsplit
 
-from aiosmtpd.smtp import SMTP
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from bs4 import BeautifulSoup
 
+from dev.mail.operator_server import start_operator_server
 from dev.mail.servers import run_server
 from tests.support.api_client import PASSWORD, build_bearer_header
 
@@ -18,29 +16,13 @@ REDIRECT_URI = "minuta://oauth"
 CODE_VERIFIER = "v" * 43
 
 
-class RecordingHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
-
-
 @contextmanager
 def run_smtp_server(implicit_tls_context=None, **smtp_options):
     """Yield the port of an SMTP server on loopback and the list of the messages it receives."""
-    handler = RecordingHandler()
-
-    def create_protocol():
-        return SMTP(handler, hostname="localhost", **smtp_options)
-
-    async def start_server():
-        loop = get_running_loop()
-        return await loop.create_server(create_protocol, "127.0.0.1", 0, ssl=implicit_tls_context)
-
-    with run_server(start_server()) as port:
-        yield port, handler.messages
+    messages = []
+    startup = start_operator_server(0, messages.append, implicit_tls_context, **smtp_options)
+    with run_server(startup) as port:
+        yield port, messages
 
 
 def get_reset_url(message):

@@ -57,7 +57,7 @@ def update_record(
     verb: ActivityVerb = ActivityVerb.UPDATED,
 ) -> EditableT:
     """Write each of fields unless a later edit already set it. The incoming edit wins a tie."""
-    edited_at = _assign_edit_time(transaction, record, fields)
+    edited_at = assign_edit_time(transaction, record, fields)
     values = _resolve_values(transaction, type(record), fields)
     is_changed = False
     for name, value in values.items():
@@ -74,7 +74,7 @@ def update_record(
     return record
 
 
-def _assign_edit_time(
+def assign_edit_time(
     transaction: WriteTransaction, record: EditableRecord, fields: Fields
 ) -> datetime:
     """Like get_edit_time, but a replay gets the same time as the first request.

@@ -59,6 +59,16 @@ def test_earlier_correction_loses_to_a_later_one(client, meeting):
     assert get_first_text(client, meeting) == "Later."
 
 
+def test_replay_of_a_future_correction_does_not_overwrite_a_later_one(client, meeting):
+    future_correction = {"text": "Earlier.", "updatedAt": "2999-01-01T00:00:00Z"}
+    correct_segment(client, meeting, **future_correction)
+    correct_segment(client, meeting, text="Later.")
+
+    correct_segment(client, meeting, **future_correction)
+
+    assert get_first_text(client, meeting) == "Later."
+
+
 def test_correction_for_a_replaced_transcript_is_refused(client, meeting):
     response = correct_segment(client, meeting, transcriptId=str(uuid4()))
 

@@ -247,7 +247,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "fold_text(COALESCE(name, '') || ' ' || COALESCE(domain, '') || ' ' || COALESCE(notes, ''))",
+                "fold_text(COALESCE(name, '') || ' ' || COALESCE(domain, '')"
+                " || ' ' || COALESCE(notes, ''))",
                 persisted=True,
             ),
             nullable=True,
@@ -399,7 +400,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "fold_text(COALESCE(full_name, '') || ' ' || COALESCE(email, '') || ' ' || COALESCE(phone, '') || ' ' || COALESCE(notes, ''))",
+                "fold_text(COALESCE(full_name, '') || ' ' || COALESCE(email, '')"
+                " || ' ' || COALESCE(phone, '') || ' ' || COALESCE(notes, ''))",
                 persisted=True,
             ),
             nullable=True,
@@ -596,7 +598,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "fold_text(COALESCE(title, '') || ' ' || COALESCE(location, '') || ' ' || COALESCE(notes, ''))",
+                "fold_text(COALESCE(title, '') || ' ' || COALESCE(location, '')"
+                " || ' ' || COALESCE(notes, ''))",
                 persisted=True,
             ),
             nullable=True,
@@ -690,7 +693,8 @@ def upgrade() -> None:
             "search_text",
             sa.Text(),
             sa.Computed(
-                "fold_text(COALESCE(subject, '') || ' ' || COALESCE(sender, '') || ' ' || COALESCE(body, '') || ' ' || COALESCE(sender_address, ''))",
+                "fold_text(COALESCE(subject, '') || ' ' || COALESCE(sender, '')"
+                " || ' ' || COALESCE(body, '') || ' ' || COALESCE(sender_address, ''))",
                 persisted=True,
             ),
             nullable=True,

@@ -36,7 +36,9 @@ def is_deal_update(request: Request) -> bool:
         return False
     changes = _read_changes(request, mentions)
     if has_verb:
-        return bool(has_noun or "stage" in changes or (mentions and changes))
+        # "Mark Alder as closed" does not say whether it was won, so its stage is marked as missing.
+        has_change = changes or vocabulary.deal.close_markers.match_end(text)
+        return bool(has_noun or "stage" in changes or (mentions and has_change))
     is_uncertain = (
         "?" in text or vocabulary.negations.find(text) or vocabulary.deal.doubts.find(text)
     )
@@ -127,6 +129,7 @@ def _read_expected_close(request: Request) -> dict[str, Any]:
     dates = [
         match
         for match in request.dates
+        if match.date
         if (marker and marker.start() < match.start)
         or (has_verb and _is_target_date(request, match))
     ]

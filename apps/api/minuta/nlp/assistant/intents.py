@@ -3,9 +3,11 @@
 import re
 
 from minuta.nlp.assistant.deals import is_deal_update
+from minuta.nlp.assistant.names import find_contact_mentions, split_words
 from minuta.nlp.assistant.phrases import SEPARATORS
 from minuta.nlp.assistant.references import find_mentions_by_type
 from minuta.nlp.assistant.request import Request
+from minuta.nlp.assistant.tasks import find_delegation
 from minuta.nlp.assistant.types import ActionType
 from minuta.nlp.assistant.vocabulary.types import Vocabulary
 
@@ -15,7 +17,7 @@ CLAUSE_SEPARATOR = re.compile(r"[,.;!] ")
 def is_unsupported(request: Request) -> bool:
     """Return whether request is a question, is negated, or asks for something else."""
     vocabulary = request.vocabulary
-    if vocabulary.task.indirect_cues.match(request.command):
+    if _is_indirect_task(request):
         return False
     openings = [
         vocabulary.questions,
@@ -36,7 +38,7 @@ def is_doubtful(request: Request) -> bool:
 def find_cued_action(request: Request) -> ActionType | None:
     """Return the action of the most explicit cue in request. Check is_unsupported first."""
     command, vocabulary = request.command, request.vocabulary
-    if vocabulary.task.indirect_cues.match(command):
+    if _is_indirect_task(request):
         return ActionType.CREATE_TASK
     if vocabulary.creation_verbs.match(command) and vocabulary.task.containers.find(command):
         return ActionType.CREATE_TASK
@@ -56,6 +58,25 @@ def match_opening_cue(text: str, vocabulary: Vocabulary) -> ActionType | None:
     }
     text = text.lstrip(SEPARATORS)
     return next((action for action, phrases in cues.items() if phrases.match(text)), None)
+
+
+def _is_indirect_task(request: Request) -> bool:
+    """Recognize the tasks that can open like a refusal or a question.
+
+    Examples: "don't forget", "have Ana check it" and "check if Alder paid on Friday".
+    """
+    command, vocabulary = request.command, request.vocabulary
+    if vocabulary.task.indirect_cues.match(command):
+        return True
+    if vocabulary.task.inquiries.match(command):
+        return bool(request.dates) and _has_mention(request, command)
+    contacts = find_contact_mentions(command, request.context.records.contacts, vocabulary)
+    is_delegation = find_delegation(command, contacts, vocabulary) is not None
+    return is_delegation and "?" not in command and not match_opening_cue(command, vocabulary)
+
+
+def _has_mention(request: Request, text: str) -> bool:
+    return any(find_mentions_by_type(request, text).values())
 
 
 def _find_inner_cue(command: str, vocabulary: Vocabulary) -> ActionType | None:
@@ -94,7 +115,16 @@ def _is_implicit_meeting(request: Request) -> bool:
         return False
     is_dated_noun = request.dates and meeting.noun_phrases.match(command)
     has_task_verb = request.vocabulary.task.verbs.match(command)
-    return bool(meeting.verbless_cues.match(command) or (is_dated_noun and not has_task_verb))
+    is_event = (is_dated_noun or _has_time_and_attendee(request)) and not has_task_verb
+    return bool(meeting.verbless_cues.match(command) or is_event)
+
+
+def _has_time_and_attendee(request: Request) -> bool:
+    """Recognize a meeting of any name: "pricing walkthrough with Rui at 3"."""
+    marker = request.vocabulary.meeting.attendee_markers.find(request.command)
+    if marker is None or not any(match.has_clock_time for match in request.dates):
+        return False
+    return _has_mention(request, request.command[marker.start() :]) and not is_deal_update(request)
 
 
 def _is_implicit_task(request: Request) -> bool:
@@ -104,10 +134,25 @@ def _is_implicit_task(request: Request) -> bool:
         return True
     has_obligation = task.obligations.match(request.undated_text)
     if not task.verbs.match(request.command):
-        return bool(has_obligation and request.dates) and not is_doubtful(request)
-    has_mention = any(find_mentions_by_type(request, request.text).values())
+        is_due = bool(has_obligation and request.dates) or _has_due_day(request)
+        return is_due and not is_doubtful(request)
+    has_mention = _has_mention(request, request.text)
     has_priority = any(phrases.find(request.text) for phrases in task.priorities.values())
     return bool(has_obligation or request.dates or has_mention or has_priority)
+
+
+def _has_due_day(request: Request) -> bool:
+    """Recognize "tax return due Friday" and "run payroll on Friday"."""
+    command, vocabulary = request.command, request.vocabulary
+    if len(split_words(command)) < 2 or vocabulary.states.find(command):
+        return False
+    today = request.context.reference_time.date()
+    has_verb = vocabulary.task.general_verbs.match(command)
+    return any(
+        match.is_deadline or (has_verb and match.date > today)
+        for match in request.dates
+        if match.date
+    )
 
 
 def _has_refusal(text: str, vocabulary: Vocabulary) -> bool:

@@ -11,7 +11,8 @@ from minuta.nlp.assistant.titles import build_title
 from minuta.nlp.assistant.types import Action, ActionType
 from minuta.nlp.assistant.vocabulary.types import Vocabulary
 from minuta.nlp.dates.durations import find_duration
-from minuta.nlp.dates.schedule import merge_matches
+from minuta.nlp.dates.parser import find_period_end
+from minuta.nlp.dates.schedule import merge_matches, select_same_day_matches
 from minuta.nlp.dates.times import apply_day_period
 from minuta.nlp.dates.types import DateMatch
 
@@ -33,7 +34,7 @@ def parse_meeting(request: Request) -> Action:
     set_references(action, "company_ids", mentions["company"])
     set_references(action, "contact_ids", mentions["contact"])
 
-    text = _extract_location(action, text, request.vocabulary)
+    text = _extract_location(action, request, text)
     action.fields["title"] = _build_meeting_title(text, request.vocabulary)
     return action
 
@@ -50,8 +51,7 @@ def _extract_start(action: Action, request: Request) -> str:
             _set_duration(action, (ends_at - starts_at) % timedelta(days=1))
     else:
         action.requested_date = schedule.date
-    used_dates = [match for match in request.dates if match.date in {None, schedule.date}]
-    return blank_dates(request.text, used_dates)
+    return blank_dates(request.text, select_same_day_matches(request.dates, now.date()))
 
 
 def _apply_meal_period(request: Request) -> list[DateMatch]:
@@ -85,20 +85,33 @@ def _extract_call_url(action: Action, text: str, vocabulary: Vocabulary) -> str:
     return blank_span(text, marker_start, url.end())
 
 
-def _extract_location(action: Action, text: str, vocabulary: Vocabulary) -> str:
+def _extract_location(action: Action, request: Request, text: str) -> str:
     """Read a labelled location, or a preposition before a proper name or a location noun."""
-    meeting = vocabulary.meeting
+    vocabulary, meeting = request.vocabulary, request.vocabulary.meeting
     labels = list(meeting.location_markers.find_all(text))
     for marker in [*labels, *meeting.location_prepositions.find_all(text)]:
         start = skip_separators(text, marker.end())
         end = _find_location_end(text, start, vocabulary)
         location = text[start:end]
-        is_location = is_capitalized(text, start) or meeting.location_nouns.find(location)
+        is_location = meeting.location_nouns.find(location) or (
+            is_capitalized(text, start) and _can_be_venue(request, text[:end], marker)
+        )
         is_record = vocabulary.project_nouns.find(location) or vocabulary.deal.nouns.find(location)
         if location and (marker in labels or (is_location and not is_record)):
             action.fields["location"] = build_title(location, vocabulary)
             return blank_span(text, marker.start(), end)
     return text
+
+
+def _can_be_venue(request: Request, text: str, preposition: re.Match[str]) -> bool:
+    """Exclude the name that ends text in "in March", "Tom in Sales" and "about costs at Alder"."""
+    context, vocabulary = request.context, request.vocabulary
+    clause = re.split(r"[\n,]", text[: preposition.start()])[-1]
+    return not (
+        vocabulary.meeting.topic_markers.find(clause)
+        or vocabulary.generic_words.issuperset(split_words(text[preposition.end() :]))
+        or find_period_end(text[preposition.start() :], context.language, context.reference_time)
+    )
 
 
 def _find_location_end(text: str, start: int, vocabulary: Vocabulary) -> int:

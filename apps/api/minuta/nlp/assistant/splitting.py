@@ -8,7 +8,7 @@ from minuta.nlp.assistant.emails import find_body_start
 from minuta.nlp.assistant.intents import find_cued_action, is_unsupported, match_opening_cue
 from minuta.nlp.assistant.names import find_record_mentions
 from minuta.nlp.assistant.phrases import skip_separators
-from minuta.nlp.assistant.request import QUOTATION, Request
+from minuta.nlp.assistant.request import QUOTATION, Request, blank_dates
 from minuta.nlp.assistant.types import ActionType
 
 PUNCTUATION = re.compile(r"(?<=[.!?])\s|[,;]\s|\n")
@@ -26,16 +26,37 @@ class Boundary:
 
 def split_requests(message: Request) -> list[Request]:
     """Split message at each conjunction or punctuation mark between two complete requests."""
-    requests = []
+    requests: list[Request] = []
     start = 0
     boundaries = _find_boundaries(message)
     clause_ends = [boundary.start for boundary in boundaries[1:]] + [len(message.text)]
     for boundary, clause_end in zip(boundaries, clause_ends, strict=False):
-        current = message.extract_span(start, boundary.start)
+        current = _expand_repetition(message.extract_span(start, boundary.start), requests)
         if _is_new_request(current, boundary, message.extract_span(boundary.end, clause_end)):
             requests.append(current)
             start = boundary.end
-    return [*requests, message.extract_span(start, len(message.text))]
+    return [*requests, _expand_repetition(message.extract_span(start, len(message.text)), requests)]
+
+
+def _match_repetition(request: Request) -> re.Match[str] | None:
+    return request.vocabulary.repetitions.match(request.undated_text) if request.dates else None
+
+
+def _expand_repetition(request: Request, previous_requests: list[Request]) -> Request:
+    """Replace the "another" of "another on Tuesday" with the words of the previous request."""
+    if not previous_requests or not (repetition := _match_repetition(request)):
+        return request
+    previous = previous_requests[-1]
+    text = blank_dates(previous.text, previous.dates)
+    # "Another with Rui" repeats neither the attendees nor what follows them.
+    attendee_markers = request.vocabulary.meeting.attendee_markers
+    if attendee_markers.find(request.undated_text) and (marker := attendee_markers.find(text)):
+        text = text[: marker.start()]
+    # "Another at 4" is on the same day.
+    previous_date = next((match.date for match in previous.dates if match.date), None)
+    if previous_date and not any(match.date for match in request.dates):
+        text += f" {previous_date.isoformat()}"
+    return Request(text + request.text[repetition.end() :], request.context)
 
 
 def _find_boundaries(message: Request) -> list[Boundary]:
@@ -71,6 +92,7 @@ def _is_new_request(current: Request, boundary: Boundary, clause: Request) -> bo
     return action_type is not None and (
         _has_explicit_cue(clause)
         or _is_negated_request(clause)
+        or _match_repetition(clause) is not None
         or _is_elliptical_request(current, action_type, clause)
     )
 

@@ -1,7 +1,7 @@
 """Reads the fields of a task."""
 
 import re
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 
 from minuta.nlp.assistant.names import Mention, split_words
 from minuta.nlp.assistant.phrases import blank_span
@@ -10,7 +10,7 @@ from minuta.nlp.assistant.request import Request, blank_dates
 from minuta.nlp.assistant.titles import build_title
 from minuta.nlp.assistant.types import Action, ActionType
 from minuta.nlp.assistant.vocabulary.types import Vocabulary
-from minuta.nlp.dates.schedule import merge_matches
+from minuta.nlp.dates.schedule import merge_matches, select_same_day_matches
 from minuta.nlp.dates.types import DateMatch
 
 POSSESSIVE_SUFFIX = re.compile(r"['’]s\b", re.IGNORECASE)
@@ -33,25 +33,42 @@ def parse_task(request: Request) -> Action:
     return action
 
 
+def find_delegation(
+    text: str, contacts: list[Mention], vocabulary: Vocabulary
+) -> re.Match[str] | None:
+    """Return the opening "have Ana" or "Ana needs to", if it names the first of contacts."""
+    delegation = vocabulary.task.delegations.match(text)
+    if not (delegation and contacts) or POSSESSIVE_SUFFIX.search(delegation[0]):
+        return None
+    return delegation if delegation.start() < contacts[0].end <= delegation.end() else None
+
+
 def _extract_due_date(action: Action, request: Request) -> str:
     now = request.context.reference_time
-    # A past date describes the task: "file yesterday's receipts".
-    dates = [
-        match
-        for match in request.dates
-        if match.is_deadline or match.date is None or match.date >= now.date()
-    ]
-    # Without a day, the numbers of "renumber the slides from 1 to 7" are not hours.
-    if all(match.end_time and match.is_hour_ambiguous and not match.date for match in dates):
-        dates = []
+    dates = [match for match in request.dates if _can_be_due(match, now.date())]
+    # In "remind me on Monday to confirm Thursday at 3", the later day belongs to the title.
+    day_count = len({match.date for match in dates if match.date})
+    if day_count > 1 and dates[0].date and _is_before_title(request, dates[0]):
+        dates = dates[:1]
     schedule = merge_matches(dates or _find_event_dates(request), now)
     action.is_recurrence_ignored = schedule.is_recurring
     if schedule.date and schedule.time:
         action.fields["due_at"] = datetime.combine(schedule.date, schedule.time, now.tzinfo)
     else:
         action.fields["due_date"] = schedule.date
-    used_dates = [match for match in dates if match.date in {None, schedule.date}]
-    return blank_dates(request.text, used_dates)
+    return blank_dates(request.text, select_same_day_matches(dates, now.date()))
+
+
+def _can_be_due(match: DateMatch, today: date) -> bool:
+    """Exclude the day of "file the receipts from yesterday" and the range of "sort from 1 to 7"."""
+    if match.date:
+        return match.is_deadline or match.date >= today
+    return not (match.end_time and match.is_hour_ambiguous)
+
+
+def _is_before_title(request: Request, match: DateMatch) -> bool:
+    preceding_text = _blank_instruction(request.text[: match.start], request.vocabulary)
+    return not _build_task_title(preceding_text, request.vocabulary)
 
 
 def _find_event_dates(request: Request) -> list[DateMatch]:
@@ -89,6 +106,10 @@ def _blank_instruction(text: str, vocabulary: Vocabulary) -> str:
 def _extract_contacts(
     action: Action, text: str, mentions: list[Mention], vocabulary: Vocabulary
 ) -> str:
+    if delegation := find_delegation(text, mentions, vocabulary):
+        set_reference(action, "assignee_contact_id", mentions)
+        set_reference(action, "contact_id", mentions[1:])
+        return blank_span(text, *delegation.span())
     markers = vocabulary.task.assignments
     if verb := vocabulary.task.assignment_verbs.match(text):
         text = blank_span(text, *verb.span())

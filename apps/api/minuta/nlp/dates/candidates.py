@@ -66,7 +66,7 @@ def match_prefix(pattern: re.Pattern[str], text: str, end: int) -> re.Match[str]
 
 
 def remove_unconfirmed(candidates: list[Candidate], text: str, grammar: Grammar) -> list[Candidate]:
-    """Keep a weak candidate only if it is adjacent to a strong one or ends at a clause boundary."""
+    """Keep a weak candidate only beside a strong one, or before a clause boundary or time zone."""
     adjacent_starts: set[int] = set()
     adjacent_ends: set[int] = set()
     for strong in (candidate for candidate in candidates if not candidate.is_weak):
@@ -79,7 +79,8 @@ def remove_unconfirmed(candidates: list[Candidate], text: str, grammar: Grammar)
     def is_confirmed(candidate: Candidate) -> bool:
         if candidate.start in adjacent_starts or candidate.end in adjacent_ends:
             return True
-        return grammar.clause_boundary.match(text, candidate.end) is not None
+        followers = [grammar.clause_boundary, grammar.time_zone]
+        return any(pattern.match(text, candidate.end) for pattern in followers)
 
     return [each for each in candidates if not each.is_weak or is_confirmed(each)]
 

@@ -17,6 +17,8 @@ def find_duration(text: str, language: Language) -> DurationMatch | None:
     normalized = normalize_text(text, language)
     for match in grammar.duration.finditer(mask_dates(normalized.text, language)):
         length = parse_length(match["length"], grammar)
-        if length.elapsed_time and not length.calendar_delta:
-            return DurationMatch(*normalized.get_source_span(*match.span()), length.elapsed_time)
+        start, end = normalized.get_source_span(*match.span())
+        is_millions = text[end - 1] == "M" and not text.isupper()
+        if length.elapsed_time and not length.calendar_delta and not is_millions:
+            return DurationMatch(start, end, length.elapsed_time)
     return None

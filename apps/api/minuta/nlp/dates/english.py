@@ -18,7 +18,7 @@ ENGLISH = Vocabulary(
         "evening|night": DayPeriod.EVENING,
     },
     units={
-        "minutes?|mins?": Unit.MINUTE,
+        "minutes?|mins?|m": Unit.MINUTE,
         "hours?|hrs?|h": Unit.HOUR,
         "days?": Unit.DAY,
         "(business|working|work) ?days?": Unit.BUSINESS_DAY,
@@ -79,6 +79,14 @@ ENGLISH = Vocabulary(
         "numbered_quarter": "(q|(?=[1-4][a-z]{2} quarter)){quarter}([a-z]{2} quarter)?",
         "period_preposition": "(in|by|to|into|until|for|is)( the)?",
         "correction": "no|wait|sorry|actually|i mean|(or )?rather|make (it|that)",
+        # An underscore is a masked URL.
+        "end_of_time": "{clause_boundary}| (_|tomorrow|[a-z]+day)",
+        "zone_region": "eastern|central|mountain|pacific",
+        # Without "time", a city is a location, and so is the "central" of "at 3 Central Park".
+        "time_zone": (
+            "(?=({zone_abbreviation}|{zone_region}){end_of_time}"
+            "|([a-z]{2,3}t|utc) |([a-z]+ ){1,3}time\\b){zone_name}(( standard| daylight)? time)?"
+        ),
         "duration_preposition": "for|of|lasting|about",
         "function_word": (
             "and|or|but|so|then|if|because|with|to|for|about|at|on|in|by|from|via|over|regarding"
@@ -136,7 +144,7 @@ ENGLISH = Vocabulary(
         Rule.NOW: ["right (now|away)|asap|as soon as (possible|\\w+ can)|immediately"],
         Rule.CLOCK_TIME: [
             "({at} ?)?{marked_clock}",
-            "{at} (?=[0-9:]+[ap]\\b){clock}",
+            "({at} |{after_day})(?=[0-9:]+[ap]\\b){clock}",
             "({at} )?{clock} (in the|at) {day_period}",
             "({at} )?{minutes_after}( minutes?)? (past|after) {clock}",
             "({at} )?(?=(a )?quarter|[0-9]+ min){minutes_before}( minutes?)? (to|till?) {clock}",
@@ -176,6 +184,8 @@ ENGLISH = Vocabulary(
         Rule.NOW: ["(?<=[a-z] )(?<!for )now(?=[.!?]|$)"],
         Rule.CLOCK_TIME: [
             "({at}|around|before|until) ?{clock}",
+            "({at} |{after_day}){compact_clock}( ?(hours|hrs|h))?"
+            "(?={end_of_time}| {zone_abbreviation})",
             "(by|for) (?=[0-9]{1,2} (15|30|45|today|tomorrow)){clock}",
             "((?<=day )|(?<=tomorrow ))by {clock}",
             "(?=(1[0-2]|[1-9]) (15|30|45)){clock}",
@@ -196,6 +206,9 @@ ENGLISH = Vocabulary(
         "may (be|have|need|not|want|take|also|well|get|go|come|work|help|change|seem)",
         "(?<!on )(?<!by )(?<!next )(?<!this )(sat|sun)(?![.,]* (at )?[0-9])",
         "(scale|rang(e|es|ing)|rat(e|ed|ing)|score[ds]?)( [a-z]+)? from [0-9]+ to [0-9]+",
+        "((re)?number|rank|rate|score|grade|count|label|increase|raise|grow|reduce)"
+        "( the| our| all)?( (?!tomorrow|[a-z]+day)[a-z]+){1,2} from [0-9]+ to [0-9]+",
+        "(pages|slides|chapters|items|questions|numbers|rows) from [0-9]+ to [0-9]+",
         "(once|twice|times) a (week|month)",
         "24/7|black friday|cyber monday|(next|coming) (weeks|months|years)",
         "^at the end of the day(?=,| it| we| you| i )",

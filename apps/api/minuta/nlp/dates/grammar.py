@@ -10,6 +10,7 @@ from minuta.nlp.dates.english import ENGLISH
 from minuta.nlp.dates.locales import get_month_patterns, get_weekday_patterns
 from minuta.nlp.dates.portuguese import PORTUGUESE
 from minuta.nlp.dates.spanish import SPANISH
+from minuta.nlp.dates.time_zones import get_zone_keys
 from minuta.nlp.dates.vocabulary import Rule, Unit
 
 Value = TypeVar("Value")
@@ -52,7 +53,16 @@ SHARED_PLACEHOLDERS = {
     "weekday_prefix": r"{weekday}(?! ({dotted_clock}|{hour_pair}))",
     "marked_clock": r"(?={clock_marker}){clock}",
     "marked_end_clock": r"(?={clock_marker}){end_clock}",
+    "compact_clock": (
+        r"(?P<compact_clock>(?![0-9]00\b)(?P<hour>[01]?[0-9]|2[0-3])(?P<minute>00|15|30|45))"
+    ),
+    "utc_offset": r"(utc|gmt) ?(?P<sign>[+-])(?P<hours>1[0-4]|0?[0-9])(:?(?P<minutes>[0-5][05]))?",
+    "zone_abbreviation": r"(utc|[a-z]{1,2}t|[ac]e[sd]t)\b",
     "number": r"[0-9]{1,3}([.,][0-9]{1,2})?",
+    # The "m" of "15m". Beside a currency, or after an article or "em", it means millions.
+    "minute_symbol": (
+        r"(?<=\b[1-9][05])(?<![$€£.,]..)(?<!(the| e[mn]) ..)m(?! (eur|dol|usd|reais|pesos))"
+    ),
     # "hora y media" has no count.
     "implied_count": r"(?={unit_name} {and_a_half})",
     "length_term": (
@@ -119,6 +129,8 @@ class Grammar:
         self.named_minutes = Lexicon(vocabulary.named_minutes)
         self.holidays = Lexicon(vocabulary.holidays)
         self.placeholders = SHARED_PLACEHOLDERS | vocabulary.words | self.build_placeholders()
+        zone_names = sorted(get_zone_keys(language), key=len, reverse=True)
+        self.placeholders["zone_name"] = f"(?P<zone_name>{'|'.join(map(re.escape, zone_names))})"
 
         self.rule_patterns = [
             *self.compile_rules(SHARED_TEMPLATES, is_weak=False),
@@ -139,12 +151,13 @@ class Grammar:
             "(^:? |{period_preposition} )({month}|{numbered_quarter})( ({of} )?{year})?"
             "(?={clause_boundary})"
         )
-        # The next two match the text before an expression, and the last one the text after it.
+        # The next two match the text before an expression, and the last two the text after it.
         self.prepositions = self.compile_template(r"(?<![\w-])(({preposition}|{deadline}) ){1,4}$")
         self.shift = self.compile_template(
             LEFT_BOUNDARY + "{length} ({after}|(?P<past>{before})) ({preposition} )?$"
         )
         self.clause_boundary = self.compile_template("{clause_boundary}")
+        self.time_zone = self.compile_template(r",? \(?({utc_offset}|{time_zone})(?![\w'])\)?")
 
     def build_placeholders(self) -> dict[str, str]:
         calendar_units = [key.pattern for key, unit in self.units.entries if unit in CALENDAR_UNITS]
@@ -155,7 +168,7 @@ class Grammar:
             "relative_day": f"(?P<relative_day>{self.relative_days.pattern})",
             "day_period": f"(?P<day_period>{self.day_periods.pattern})",
             "holiday": f"(?P<holiday>{self.holidays.pattern})",
-            "unit_name": self.units.pattern,
+            "unit_name": rf"(?!m\b)({self.units.pattern})|{{minute_symbol}}",
             "unit": "(?P<unit>{unit_name})",
             "calendar_unit": f"(?P<unit>{'|'.join(calendar_units)})",
             "quantity": self.quantities.pattern,

@@ -1,6 +1,7 @@
 """Finds dates and times in running text."""
 
 import datetime as dt
+import re
 from dataclasses import replace
 
 from minuta.languages import Language
@@ -11,11 +12,15 @@ from minuta.nlp.dates.lengths import parse_length, shift_date
 from minuta.nlp.dates.locales import is_day_first
 from minuta.nlp.dates.resolution import resolve_expression
 from minuta.nlp.dates.schedule import combine_matches
+from minuta.nlp.dates.time_zones import resolve_time_zone
 from minuta.nlp.dates.times import END_OF_DAY, inherit_half_day
 from minuta.nlp.dates.types import DateMatch
 from minuta.nlp.dates.vocabulary import Rule
 from minuta.nlp.numbers import MASK_CHARACTER, mask_match, normalize_text
 from minuta.nlp.text import fold_text
+
+# In capitals after a lower-case word: "pagar o DAS", "rever o plano A".
+ACRONYM = re.compile(r"(?<=[a-z] )[A-Z]{1,3} (?![0-9])")
 
 
 def find_dates(
@@ -23,15 +28,18 @@ def find_dates(
 ) -> list[DateMatch]:
     """Return the expressions in text, in order. A date and an adjacent time are one match.
 
-    reference_time is in the user's time zone, and so are the results. region (ISO 3166) decides
-    the order of day and month.
+    reference_time is in the user's time zone, and so is a result without a time_zone.
+    region (ISO 3166) decides the order of day and month.
     """
     context = Context(get_grammar(language), reference_time, is_day_first(language, region))
     normalized = normalize_text(text, language)
-    parts = combine_adjacent(find_parts(normalized.text, context), normalized.text)
+    # A zone can follow the time ("3pm EST on Friday") or the whole ("3pm on Friday EST").
+    parts = attach_time_zones(find_parts(normalized.text, context), normalized.text, language)
+    parts = attach_time_zones(combine_adjacent(parts, normalized.text), normalized.text, language)
     matches = []
     for match in apply_corrections(parts, normalized.text, language):
         start, end = normalized.get_source_span(match.start, match.end)
+        start = skip_acronym(text, start, end, language)
         is_end_of_today = match.date is None and match.time == END_OF_DAY
         date = reference_time.date() if is_end_of_today else match.date
         matches.append(replace(match, start=start, end=end, date=date))
@@ -63,8 +71,10 @@ def mask_dates(normalized_text: str, language: Language) -> str:
     """Mask dates and times, so that their numbers are not read as amounts or durations."""
     characters = list(normalized_text)
     for candidate in find_candidates(normalized_text, get_grammar(language)):
-        length = candidate.end - candidate.start
-        characters[candidate.start : candidate.end] = MASK_CHARACTER * length
+        # "At 1500" is also an amount.
+        if "compact_clock" not in candidate.groups:
+            length = candidate.end - candidate.start
+            characters[candidate.start : candidate.end] = MASK_CHARACTER * length
     return "".join(characters)
 
 
@@ -87,6 +97,26 @@ def resolve_candidate(candidate: Candidate, text: str, context: Context) -> Date
         length = parse_length(shift["length"], context.grammar, is_negative=bool(shift["past"]))
         match = replace(match, date=shift_date(match.date, length))
     return replace(match, is_deadline=bool(context.grammar.deadline.search(text, *span)))
+
+
+def attach_time_zones(parts: list[DateMatch], text: str, language: Language) -> list[DateMatch]:
+    """Extend each clock time in parts over the time zone that follows it in text."""
+    pattern = get_grammar(language).time_zone
+    return [
+        replace(part, end=match.end(), time_zone=resolve_time_zone(match, language))
+        if part.has_clock_time and (match := pattern.match(text, part.end))
+        else part
+        for part in parts
+    ]
+
+
+def skip_acronym(text: str, start: int, end: int, language: Language) -> int:
+    """Return start, moved past an acronym that normalization made look like a preposition."""
+    acronym = ACRONYM.search(text, start, end)
+    prepositions = get_grammar(language).prepositions
+    if acronym and prepositions.match(fold_text(text[start : acronym.end()])):
+        return acronym.end()
+    return start
 
 
 def combine_adjacent(parts: list[DateMatch], text: str) -> list[DateMatch]:

@@ -19,7 +19,7 @@ PORTUGUESE = Vocabulary(
         "noite|noitinha": DayPeriod.EVENING,
     },
     units={
-        "minutos?|mins?": Unit.MINUTE,
+        "minutos?|mins?|m": Unit.MINUTE,
         "horas?|hrs?|hs?": Unit.HOUR,
         "dias?": Unit.DAY,
         "dia util|dias uteis": Unit.BUSINESS_DAY,
@@ -80,6 +80,10 @@ PORTUGUESE = Vocabulary(
         "numbered_quarter": "(q|(?=[1-4]\\S{1,2} trimestre)){quarter}(\\S{1,2} trimestre)?",
         "period_preposition": "em|no|(para|ate)( o)?|pr[ao]|e",
         "correction": "nao(?=,| (melhor|espera))|(ou )?melhor|espera|alias|quer dizer|digo",
+        "time_zone": (
+            "(((n[ao] |pelo )?(horario|hora|fuso) |(?<=hora )|(?<=horas ))d[eoa] "
+            "|(?={zone_abbreviation})){zone_name}"
+        ),
         "duration_preposition": "(com )?duracao|de|por|durante|com|cerca",
         "ordinal_weekday": "segunda|quarta|quinta|sexta",
         "function_word": (
@@ -190,6 +194,8 @@ PORTUGUESE = Vocabulary(
         "(?<=\\b[nd]a ){ordinal_weekday} ([a-z]+[cis]ao|chamada|entrevista|visita|proposta|fatura)"
         "(?!.{0,40} (as [0-9]|[0-9]+h))",
         "com( o)? domingo",
+        # No preposition follows an article, so these are acronyms: "pagar o DAS", "abrir a OS".
+        "(o das|a os)(?! [0-9])",
         "(?<!ate )(?<!para )(a|1|minha|nossa|sua) {ordinal_weekday}(?![ -]feira| que vem| as? )",
         "(?<!na )(ter|dom)(?![.,]+ ?[0-9])|[0-9]+ seg",
         "(por|durante|duracao( de)?) [0-9]{1,2} ?h[0-9]{0,2}|[1-6]h[0-9]{0,2} de duracao",

@@ -25,26 +25,48 @@ class Span(Protocol):
 def merge_matches(matches: list[DateMatch], reference_time: dt.datetime) -> Schedule:
     """Return the schedule that matches describe together, as in "tomorrow call Ana at 3".
 
-    Among several dates, one that is not past wins, then a deadline, then one with its own time,
-    then the first. A time or a recurrence without a date gets its next occurrence.
+    A time or a recurrence without a date gets its next occurrence.
     """
     if not matches:
         return Schedule()
-    today = reference_time.date()
+    merged = reduce(combine_matches, select_same_day_matches(matches, reference_time.date()))
+    merged = localize_match(merged, reference_time)
+    return Schedule(
+        date=merged.date or reference_time.date(),
+        time=merged.time,
+        end_time=merged.end_time,
+        is_recurring=any(match.is_recurring for match in matches),
+    )
+
+
+def select_same_day_matches(matches: list[DateMatch], today: dt.date) -> list[DateMatch]:
+    """Return the matches that have the best date or none, best first.
+
+    A date that is not past wins, then a deadline, then one with its own time, then the first.
+    """
 
     def get_rank(match: DateMatch) -> tuple[bool, bool, bool]:
         return (match.date or today) < today, not match.is_deadline, not match.has_clock_time
 
     ranked_matches = sorted(matches, key=get_rank)
     date = next((match.date for match in ranked_matches if match.date), None)
-    same_day_matches = [match for match in ranked_matches if match.date in (None, date)]
-    merged = move_past_time_forward(reduce(combine_matches, same_day_matches), reference_time)
-    return Schedule(
-        date=merged.date or today,
-        time=merged.time,
-        end_time=merged.end_time,
-        is_recurring=any(match.is_recurring for match in matches),
-    )
+    return [match for match in ranked_matches if match.date in (None, date)]
+
+
+def localize_match(match: DateMatch, reference_time: dt.datetime) -> DateMatch:
+    """Return the upcoming reading of match, in the time zone of reference_time."""
+    if match.time_zone is None or match.time is None:
+        return move_past_time_forward(match, reference_time)
+    zoned_reference_time = reference_time.astimezone(match.time_zone)
+    upcoming = move_past_time_forward(match, zoned_reference_time)
+    date = upcoming.date or zoned_reference_time.date()
+
+    def convert_time(time: dt.time) -> dt.datetime:
+        return dt.datetime.combine(date, time, match.time_zone).astimezone(reference_time.tzinfo)
+
+    start = convert_time(upcoming.time or match.time)
+    end_time = upcoming.end_time and convert_time(upcoming.end_time).time()
+    return replace(match, date=start.date(), time=start.time(), end_time=end_time, time_zone=None)
 
 
 def move_past_time_forward(match: DateMatch, reference_time: dt.datetime) -> DateMatch:
@@ -69,6 +91,7 @@ def combine_matches(first: DateMatch, second: DateMatch) -> DateMatch:
         start=min(first.start, second.start),
         end=max(first.end, second.end),
         date=first.date or second.date,
+        time_zone=first.time_zone or second.time_zone,
         is_recurring=first.is_recurring or second.is_recurring,
         is_deadline=first.is_deadline or second.is_deadline,
     )

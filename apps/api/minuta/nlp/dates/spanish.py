@@ -19,7 +19,7 @@ SPANISH = Vocabulary(
         "noche": DayPeriod.EVENING,
     },
     units={
-        "minutos?|mins?": Unit.MINUTE,
+        "minutos?|mins?|m": Unit.MINUTE,
         "horas?|hrs?|hs?": Unit.HOUR,
         "dias?": Unit.DAY,
         "dias? (habil(es)?|laborables?)": Unit.BUSINESS_DAY,
@@ -76,6 +76,9 @@ SPANISH = Vocabulary(
         "numbered_quarter": "(q|(?=[1-4]\\S{1,3} trimestre)){quarter}(\\S{1,3} trimestre)?",
         "period_preposition": "(en|para|hasta|es)( el)?|al?",
         "correction": "no(?=,| (mejor|espera|perdon))|(o )?mejor( dicho)?|espera|perdon|digo",
+        "time_zone": (
+            "((horario |hora |(?<=hora ))(del? )?|(?={zone_abbreviation}|cdmx)){zone_name}"
+        ),
         "duration_preposition": "(con (1 )?)?duracion|de|por|durante|que dure",
         "function_word": (
             "y|o|pero|con|para|sobre|en|al?|el|la|por|que|si|yo|me|tengo|tenemos|hay|voy|vamos"
@@ -183,7 +186,8 @@ SPANISH = Vocabulary(
         "(con|(?<!es )a|don|senor) domingo",
         # "mar" is the sea unless it is beside a day number.
         "(?<![0-9][ /-])(?<![0-9] de )mar(?![.,]*[ /-][0-9])|1 mar de",
-        "(capitulos|paginas|puntos|diapositivas|escala) del [0-9]+ al [0-9]+",
+        "(capitulos|paginas|puntos|diapositivas|escala) del? [0-9]+ al? [0-9]+",
+        "(numer|puntu|calific|aument)ar( [a-z]+){0,2} del? [0-9]+ al? [0-9]+",
         # "las" is the article before a plural noun: "a las dos empresas".
         "las [0-9]+ (?!horas|menos|antes|despues|tod[ao]s|[a-z]+mos\\b)[a-z]{2,}[ao]s",
         "las [0-9]+ [a-z]+(ones|ades)",

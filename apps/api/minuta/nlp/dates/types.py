@@ -28,6 +28,8 @@ class DateMatch:
     is_hour_ambiguous: bool = False
     # Set when the expression names a part of the day but no hour; time is then a default.
     day_period: DayPeriod | None = None
+    # "3pm EST". merge_matches converts the date and the times to the zone of the user.
+    time_zone: dt.tzinfo | None = None
 
     @property
     def has_clock_time(self) -> bool:

@@ -29,6 +29,10 @@ from tests.support.assistant import ALDER_RENEWAL, LEAD_SCORING, list_candidate_
         ("we closed Alder in December", {"stage": "won"}),
         ("set Alder to €30k no sorry 35k", {"value": "35000.00", "currency": "EUR"}),
         ("passa a Alder a proposta", {"stage": "proposal"}),
+        ("Alder signed!", {"stage": "won"}),
+        ("Alder rechazó la propuesta", {"stage": "lost"}),
+        ("Mark Alder as closed", {}),
+        ("Close Alder at 1500", {"value": "1500.00"}),
     ],
 )
 def test_only_the_stated_fields_change(text, expected_changes):

@@ -2,7 +2,7 @@ from datetime import date, datetime
 
 import pytest
 
-from tests.support.assistant import BILL, JOAO, LISBON, RUI, parse_action
+from tests.support.assistant import BILL, JOAO, LISBON, RUI, parse_action, parse_actions
 
 
 @pytest.mark.parametrize(
@@ -18,6 +18,7 @@ from tests.support.assistant import BILL, JOAO, LISBON, RUI, parse_action
         ("Book a call with Rui at 11, link is https://zoom.us/j/1", "Call with Rui"),
         ("Marca uma reunião com o Rui amanhã às 10h por 1 hora na sala 2", "Reunião com o Rui"),
         ("agende uma chamada rápida amanhã às 9", "Chamada rápida"),
+        ("Call with Rui 8am Friday JST", "Call with Rui"),
         ("¿Puedes agendar una reunión con Rui mañana a las 10 en la oficina?", "Reunión con Rui"),
     ],
 )
@@ -72,6 +73,9 @@ def test_link_becomes_the_call_url(link):
         ("book a meeting in the Depot project tomorrow at 9", None),
         ("almoço com João sexta ao meio-dia no restaurante Bela Vista", "Restaurante Bela Vista"),
         ("reunión con Rui el jueves a las 4 en la sala Norte", "Sala Norte"),
+        ("Schedule a kickoff in March", None),
+        ("Call with Rui in Sales tomorrow at 2", None),
+        ("Book a meeting tomorrow at 2 to look at Q1 numbers", None),
     ],
 )
 def test_location_is_a_proper_name_or_a_kind_of_place(text, expected_location):
@@ -100,3 +104,20 @@ def test_every_named_contact_is_linked():
     action = parse_action("set up a call with rui and joao monday 10am")
 
     assert action.fields["contact_ids"] == [str(RUI.id), str(JOAO.id)]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_title"),
+    [
+        ("Reunión con Rui el jueves a las 10 y otra el martes", "Reunión con Rui"),
+        ("Call with Rui on Thursday at 10 and another with Bill on Friday", "Call with Bill"),
+    ],
+)
+def test_repetition_takes_the_words_of_the_previous_request(text, expected_title):
+    assert parse_actions(text)[1].fields["title"] == expected_title
+
+
+def test_repetition_without_a_day_is_on_the_day_of_the_previous_request():
+    actions = parse_actions("Call with Rui on Friday at 10 and another at 4")
+
+    assert actions[1].fields["starts_at"] == datetime(2027, 1, 15, 16, tzinfo=LISBON)

@@ -40,6 +40,11 @@ from tests.support.assistant import LISBON, RUI, parse_action
         ("remind me to number the slides from one to seven", "Number the slides from one to seven"),
         ("adiciona à lista de tarefas levantar a encomenda", "Levantar a encomenda"),
         ("diz-me logo à tarde para regar as plantas", "Regar as plantas"),
+        ("pagar o das dia 20", "Pagar o das"),
+        ("Revisar o plano A amanhã", "Revisar o plano A"),
+        ("Have Rui check the budget by Friday", "Check the budget"),
+        ("Have Greg check the budget by Friday", "Have Greg check the budget"),
+        ("Remind me to answer the urgent ticket", "Answer the urgent ticket"),
     ],
 )
 def test_title_keeps_only_the_words_of_the_task(text, expected_title):
@@ -84,6 +89,12 @@ def test_possessive_day_is_due_only_if_it_is_upcoming(title, expected_date):
     assert parse_action(f"remind me to {title}").fields["due_date"] == expected_date
 
 
+def test_day_of_the_reminder_wins_over_a_day_in_its_title():
+    action = parse_action("Remind me tomorrow to confirm the demo on Thursday at 3")
+
+    assert action.fields["due_date"] == date(2027, 1, 12)
+
+
 def test_past_date_is_not_a_due_date():
     assert parse_action("remind me to file the receipts from yesterday").fields["due_date"] is None
 
@@ -109,6 +120,9 @@ def test_repetition_is_flagged_as_ignored(text):
         "crea una tarea para revisar la factura y asígnala a Rui",
         "assign the budget review to Rui",
         "atribui ao Rui a tarefa de rever as contas",
+        "Have Rui check the invoice",
+        "o Rui ficou de conferir a fatura",
+        "que Rui revise la factura",
     ],
 )
 def test_assignment_sets_the_responsible_contact(text):

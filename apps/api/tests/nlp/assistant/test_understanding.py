@@ -27,6 +27,12 @@ REQUESTS = [
     ("Quiero agendar una reunión con Rui mañana", MEETING),
     ("Escríbele a Rui que la propuesta está lista", EMAIL),
     ("Mueve el negocio de Alder a ganado", DEAL),
+    ("Create the slides for the board meeting on Thursday", TASK),
+    ("Tax return due January 31", TASK),
+    ("Check if Alder paid on Friday", TASK),
+    ("Email Rui the contract tomorrow", TASK),
+    ("Llevar el coche al taller el jueves", TASK),
+    ("Pricing deep dive with Rui tomorrow at 3", MEETING),
 ]
 FRAGMENTS = sorted({word for text, _ in REQUESTS for word in text.split()} | set(',.:"?\n@'))
 
@@ -66,6 +72,9 @@ def test_request_gets_its_action_in_any_spelling(text, expected_type, transform)
         "nao e preciso marcar reuniao",
         "Alder lost their CFO last week",
         "a Alder perdeu a fatura",
+        "The Alder NDA is signed",
+        "Rui is away until Friday",
+        "great call with Rui today",
         "tenho uma reunião amanhã?",
     ],
 )

@@ -11,6 +11,7 @@ from minuta.nlp.dates.durations import find_duration
     [
         ("en", "at 3 for 45 minutes", 45),
         ("en", "a 30-minute call", 30),
+        ("en", "a 15m sync", 15),
         ("en", "a half hour call", 30),
         ("en", "for an hour and a half", 90),
         ("en", "two and a half hours", 150),
@@ -44,3 +45,8 @@ def test_span_includes_the_preposition():
     match = find_duration(text, Language.EN)
 
     assert text[match.start : match.end] == "for forty-five minutes"
+
+
+@pytest.mark.parametrize("text", ["raising 10M", "raising $10m", "the 10m round"])
+def test_millions_are_not_a_duration(text):
+    assert find_duration(text, Language.EN) is None

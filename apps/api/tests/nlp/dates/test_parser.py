@@ -41,6 +41,7 @@ TEXTS = st.one_of(st.text(), st.lists(st.sampled_from(FRAGMENTS), max_size=12).m
         ("en", "send the EOM report"),
         ("en", "the memo written by April"),
         ("en", "on a scale from one to seven"),
+        ("en", "rank the vendors from one to seven"),
         ("pt", "falar do preço na segunda reunião"),
         ("pt", "visitar o cliente em Natal"),
     ],

@@ -35,6 +35,7 @@ from tests.support.dates import parse_schedule
         ("es", "mañana a las 6 de la mañana", "06:00"),
         ("en", "thursday 6.30", "18:30"),
         ("en", "at half 3", "15:30"),
+        ("en", "tomorrow at 1400", "14:00"),
         ("en", "monday at 7pm no wait at 8", "20:00"),
         ("pt", "amanhã 3h", "15:00"),
         ("pt", "às dez menos um quarto", "09:45"),

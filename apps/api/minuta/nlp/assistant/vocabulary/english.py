@@ -18,18 +18,28 @@ TASK = "(task|to ?do( item)?|reminder|notification|alert|action item)"
 MEETING = (
     "(meeting|call|appointment|event|lunch|dinner|breakfast|coffee|demo|interview|catch ?up|sync"
     "|stand ?up|kick ?off|workshop|session|one on one|1:1|check in|visit|chat|conference"
-    "|training|presentation|webinar|zoom(?= with)|brunch|drinks|huddle|retro)"
+    "|training|presentation|webinar|zoom(?= with)|brunch|drinks|huddle|retro(spective)?"
+    "|all hands|off ?site|town hall|debrief|walk ?through|1 on 1)"
 )
 TASK_VERB = (
     "(call|phone|ring|review|prepare|send|finish|complete|submit|sign|pay|buy|renew|draft|write"
     "|follow ?up|chase|print|file|fix|confirm|approve|invoice|contact|pick up|deliver|ask"
-    "|check|update|share|go over|ping|prep|finali[sz]e|get back to|reach out to|circle back)"
+    "|check|update|share|go over|ping|prep|finali[sz]e|get back to|reach out to|circle back"
+    "|upload|put together|pull together|look (into|over)|touch base|remind(?! (me|us))|research"
+    "|proofread|reconcile|ship|scan|test|deploy|publish|sort out|clean up|wrap up|work on|collect"
+    "|order(?! (me|an?|some|from) )|drop off|return|request|register|revise|rewrite"
+    "|analy[sz]e|archive|back up|nudge|thank(?! you))"
 )
 SEND = "(send|forward|write|draft|compose|shoot|drop|fire off)"
 EMAIL = "(e ?mail|mail|message|reply|response)"
 EMAIL_ADJECTIVE = "(new|quick|short|brief|follow ?up)"
 PRONOUN = "(him|her|them)"
 NOT_A_RECIPIENT = rf"(?!(me|us|it|the|an?|this|that|from|address|about|{PRONOUN})\b)"
+# "Email Rui the contract" dictates no body, and a draft has no attachment.
+SEND_DOCUMENT = (
+    rf"e ?mail (?!to ){NOT_A_RECIPIENT}\w+ (the|my|our) \w+( \w+(?<!s)(?<!ed))?(?=[\s.]*$)"
+)
+NAME = f"{ANY_WORD}( {ANY_WORD})??"
 IT_IS = "(it's|it is|this is|that's|make it|mark it( as)?|set it to|with|as)( an?)?"
 
 TASK_VOCABULARY = TaskVocabulary(
@@ -47,13 +57,24 @@ TASK_VOCABULARY = TaskVocabulary(
         "(don't|do not)( let me)? forget",
         "remember(?= (to|that))",
         "(alert|notify) me(?! if )",
-        "tell me( later)?(?= to )",
+        "(tell|ping|nudge) me( later)?(?= to )",
     ),
     obligations=Phrases("((i|we)( still)? )?(need to|have to|must|gotta)", "i('ve got to| should)"),
-    verbs=Phrases(TASK_VERB),
+    verbs=Phrases(
+        TASK_VERB,
+        SEND_DOCUMENT,
+        f"(have|get) {NOT_A_RECIPIENT}{NAME}( to)? {TASK_VERB}|make sure",
+        f"{CREATE}( {ANY_WORD}){{1,3}} for (the|our)( {ANY_WORD})? {MEETING}",
+    ),
+    general_verbs=Phrases(r"(get|give|run|take|bring|fill|post|clean|sort|install)(?! (me|us)\b)"),
+    inquiries=Phrases("(check|see|find out) (if|whether)"),
+    delegations=Phrases(
+        f"have {NAME}(?= {TASK_VERB} )|get {NAME} to",
+        f"{NAME} (needs to|has to|must|should)(?= {TASK_VERB} )",
+    ),
     containers=Phrases(
         "(to|on|in|onto) (my|the) (tasks|reminders|(task|to ?do|reminders?) list|to ?dos?)",
-        f"as an? {TASK}",
+        f"as an? {TASK}|on my list",
     ),
     title_connectors=Phrases(
         "for me|to remind me|reminding me|so (that )?i|please|saying|to|that|about|of|for",
@@ -70,7 +91,7 @@ TASK_VOCABULARY = TaskVocabulary(
         "normal": Phrases(f"({IT_IS} )?((normal|medium) priority|priority:? (normal|medium))"),
         "high": Phrases(
             f"({IT_IS} )?((high(est)?|top) prio(rity)?|priority:?( is| to)? high)",
-            f"({IT_IS} )?((very|really|super) )?urgent(ly)?",
+            f"({IT_IS} )?((very|really|super) )?(?<!the\\s)urgent(ly)?",
             rf"({IT_IS} )?((very|really) )?(important|critical)(?=\s*($|[,.:!])| {TASK})",
             "asap|as soon as possible",
         ),
@@ -79,9 +100,9 @@ TASK_VOCABULARY = TaskVocabulary(
 
 MEETING_VOCABULARY = MeetingVocabulary(
     cues=Phrases(
-        rf"{CREATE}( {ANY_WORD}){{1,5}}? (?<!to\s){MEETING}",
+        rf"{CREATE}( (?!(for|of) (the|our) ){ANY_WORD}){{1,5}}? (?<!to\s){MEETING}",
         rf"{CREATE} (?!call (?!with)\w){MEETING}",
-        f"(i|we)( have| need| want|'d like) an?( {ANY_WORD})? {MEETING}",
+        f"(i|we)( have|'ve got| need| want|'d like) an?( {ANY_WORD})? {MEETING}",
         f"invite( {ANY_WORD}){{1,6}} (to|for) an?( {ANY_WORD})? {MEETING}",
         f"(book|block|set up)( {ANY_WORD}){{0,3}} (review|slot|time)",
         f"(book|get|find|grab)( {ANY_WORD}){{1,4}} (minutes|mins?|hours?) with",
@@ -92,15 +113,22 @@ MEETING_VOCABULARY = MeetingVocabulary(
         rf"((an?|another|new) )?({ANY_WORD} )?{MEETING} with", f"(new|another) {MEETING}"
     ),
     nouns=Phrases(f"{MEETING}s?|calendar"),
-    noun_phrases=Phrases(rf"(an? )?((?!(the|my|next)\b){ANY_WORD} )?{MEETING}"),
+    noun_phrases=Phrases(
+        rf"(an? )?((?!(the|my|next)\b){ANY_WORD} )?{MEETING}",
+        rf"(?!(the|my|next|i|we)\b){ANY_WORD} (review|planning)(?=\s*$|\s+(with|in|at|for) )",
+    ),
+    attendee_markers=Phrases("with"),
+    topic_markers=Phrases(f"about|regarding|to (discuss|talk|look|plan|{TASK_VERB})"),
     containers=Phrases("(to|on|in|into|onto)( my| the| our)? (calendar|schedule|diary)"),
     meals={DayPeriod.MORNING: Phrases("breakfast"), DayPeriod.EVENING: Phrases("dinner|drinks")},
     link_markers=Phrases("(the )?((call|meeting|video) )?(link|url)( is)?|at|on|via|using|with"),
     location_markers=Phrases("(with )?(the )?(location|venue)( is)?"),
-    location_prepositions=Phrases("(at|in)( the)?", r"(on|via|over)(?= (zoom|teams|google meet))"),
+    location_prepositions=Phrases(
+        "(at|in)( the)?", r"(on|via|over)(?= (zoom|teams|(google )?meet))"
+    ),
     location_nouns=Phrases(
         "offices?|(board)?room|hq|headquarters|cafe|restaurant|hotel|lobby|building|floor|street",
-        "warehouse|airport|home|house|zoom|teams|google meet",
+        "warehouse|airport|home|house|zoom|teams|(google )?meet",
     ),
     location_terminators=Phrases("with|about|regarding|for|to|and|called|titled"),
 )
@@ -111,7 +139,7 @@ EMAIL_VOCABULARY = EmailVocabulary(
         rf"(create|start|prepare|new)( {ARTICLE})?( {EMAIL_ADJECTIVE})* {EMAIL}",
         rf"{SEND}( {ANY_WORD}){{0,6}}? {ANY_WORD}@{ANY_WORD}",
         rf"{SEND}( {ANY_WORD}){{1,2}} a( {EMAIL_ADJECTIVE})? (note|line)|send a note to",
-        rf"(e ?mail|mail|message|tell)(?= {NOT_A_RECIPIENT}\w)",
+        rf"(?!{SEND_DOCUMENT})(e ?mail|mail|message|tell)(?= {NOT_A_RECIPIENT}\w)",
         rf"let {NOT_A_RECIPIENT}({ANY_WORD} ){{1,4}}know",
         "write( back)? to|reply|respond",
     ),
@@ -156,15 +184,26 @@ DEAL_VOCABULARY = DealVocabulary(
     date_markers=Phrases("to|until"),
     doubts=Phrases("if|maybe|might|could|hope|almost|nearly"),
     outcomes={
-        "lost": Phrases("lost|fell through|is dead"),
-        "won": Phrases("won|we( just| have)? (closed|signed)"),
+        "lost": Phrases(
+            "lost|fell through|is dead|(backed|pulled) out|turned us down",
+            "went with (a competitor|another vendor|someone else)",
+            "(rejected|declined)(?= (the|our) (proposal|offer|quote))",
+        ),
+        "won": Phrases(
+            r"won|we('ve)?( just| have)? (closed|signed|landed)|^(just )?(closed|landed)",
+            f"{AFTER_PUNCTUATION}((just|has|have) )?signed"
+            r"(?=\s*($|[.,!])| (the (contract|deal)|for|today|yesterday)\b)",
+            "(accepted|approved)(?= (the|our) (proposal|offer|quote))",
+        ),
         "qualified": Phrases("qualified|qualify"),
     },
     stages={
         "lead": Phrases("(an? |the )?lead"),
         "proposal": Phrases("proposal|the proposal stage"),
     },
-    other_objects=Phrases(r"(the|their|its|my|our|an?) (?!deal|opportunity|contract|bid)\w+"),
+    other_objects=Phrases(
+        r"(the|their|its|my|our|an?) (?!deal|opportunity|contract|bid|proposal|offer|quote)\w+"
+    ),
     value_markers=Phrases("valued?|worth|amount|price|for"),
     relative_changes=Phrases(
         "(raise|increase|bump|lower|reduce|decrease|up|down) (.* )?by",
@@ -206,11 +245,12 @@ ENGLISH = Vocabulary(
         "please|pls|for me|remind me", f"{AFTER_PUNCTUATION}(thanks|thank you|will you|ok(ay)?)"
     ),
     conjunctions=Phrases("and( then| also)?|then|also|plus|but|after that"),
+    repetitions=Phrases(r"(another( one)?|one more|again)(?=\s*($|[.,]|with\b))"),
     questions=Phrases(
         "(what|where|who|how)('s)?|when('s)?(?! (i|we) )|which|why|whose|any(thing)?",
-        "is|are|am|was|were|did|does|has|(do|have|will|should) (i|we|you)",
-        "show|list|read|display|search|look|know|see|view",
-        "(tell|let) (me|us)|open (my|the) calendar",
+        "is|are|am|was|were|did|does|has|(do|have|will|should) (i|we|you|it|there)",
+        "show|list|read|display|search|look(?! (into|over) )|know|see|view",
+        "(tell|let) (me|us)|open (my|the) calendar|(give|provide)( me)? (information|details)",
         "check( on)? (my|if|for|whether|all|any)|remind me (what|who|where|which|how)",
     ),
     negations=Phrases(
@@ -222,15 +262,17 @@ ENGLISH = Vocabulary(
         "call off|get rid of|turn off|forget",
     ),
     reports=Phrases("sent|e ?mailed|wrote|replied|received|scheduled|booked|created"),
+    states=Phrases("is|are|am|was|were|i'm|we're|will be"),
     other_requests=Phrases(
         "(add|save|put) .* (to|in|as) (my |a )?(new )?contacts?|(alert|notify) me if",
         rf"re ?schedule|rename|snooze|(move|postpone|push|change)( {ANY_WORD}){{0,3}} {MEETING}",
         rf"(mark|set) .* (as|to) (done|completed?)|(complete|finish)( {ANY_WORD}){{0,3}} {TASK}",
         f"(create|add|new)( {ARTICLE})?( new)? (contact|company|project|deal)(?! {MEETING})",
         f"({ARTICLE} )?{MEETING}( {ANY_WORD}){{0,4}} (was|went)|(i|we) (had|already)",
+        f"(great|good|nice|productive) {MEETING}",
     ),
     creation_verbs=Phrases(
-        f"({CREATE}|(i|we)( have| need| want|'d like))( me| us)?( {ARTICLE})?( new)?",
+        f"({CREATE}|(i|we)( have|'ve got| need| want|'d like))( me| us)?( {ARTICLE})?( new)?",
         "an?|another|new|for",
     ),
     title_markers=Phrases("(en)?titled|called|named|(and )?(call|name) it|with the (title|name)"),

@@ -21,7 +21,8 @@ TASK = "(tarefa|lembrete|notificação|alerta|pendência|to ?do(?=:))"
 MEETING = (
     "(reunião|(vídeo ?)?chamada|call|ligação|compromisso|consulta|evento|almoço|jantar|café|demo"
     "|demonstração|entrevista|encontro|conversa|visita|sessão|workshop|alinhamento|kick ?off"
-    "|ponto de situação|videoconferência|papo|treinamento|formação|daily|brunch|happy hour)"
+    "|ponto de situação|videoconferência|papo|treinamento|formação|daily|brunch|happy hour"
+    "|pequeno almoço|bate papo|1:1|one on one|audiência|palestra|webinar|retro(spectiva)?|comitê)"
 )
 REMIND = "((re)?lembr|record)(ar?|es?)"
 ALERT = "((avis|alert)(ar?|e)|notifi(car?|que))"
@@ -30,6 +31,7 @@ TELL = "(diz(er)?|diga|(avis|inform|pergunt)(a|e)|fala)"
 TELL_ME = "((diz(er)?|diga|informar?) me|me (diz|diga|fala))"
 REPLY = "respond(er?|a)"
 EMAIL = "(e ?mail|mail|correio( eletrónico)?|mensagem|resposta)"
+NAME = f"{ANY_WORD}( {ANY_WORD})??"
 IT_IS = "((isso |isto )?é|com|como|de)"
 
 TASK_VOCABULARY = TaskVocabulary(
@@ -47,16 +49,26 @@ TASK_VOCABULARY = TaskVocabulary(
         f"(me {ALERT}|{ALERT} me)(?! (se|quando houver) )",
         f"{TELL_ME}( mais tarde)?(?= (para|pra) [a-z]*r )",
     ),
-    obligations=Phrases("(eu )?(precis(o|amos)(?! de uma? )|(tenho|temos) (que|de))"),
+    obligations=Phrases(
+        "(eu )?((precis(o|amos)|(tô|estou) precisando)(?! de uma? )|(tenho|temos) (que|de))"
+    ),
     verbs=Phrases(
         "ligar|telefonar|revisar|rever|preparar|enviar|mandar|terminar|finalizar|entregar|assinar",
         "pagar|comprar|renovar|escrever|cobrar|imprimir|corrigir|confirmar|aprovar|contac?tar",
         "falar com|fazer|pedir|analisar|conferir|emitir|ac?tualizar",
         "(pede|peça|liga|ligue|telefona) (para|pra|pro|ao)|retornar|faturar|acompanhar|validar",
+        "dar (um )?(retorno|baixa|entrada|feedback)|tratar d[eoa]s?|ver com|protocolar|submeter",
+        "levantar|encomendar|elaborar|montar|arquivar|testar|solicitar|providenciar|checar|cotar",
+        "(manda|envia|paga|revisa|prepara|entrega|cobra)(?= [oa]s? )",
+        "devolver|transferir|declarar|lançar|preencher|resolver|estudar|digitalizar|cadastrar",
+        f"{CREATE}( [oa]s?| uma?)? {ANY_WORD} (d[oa]|para [oa]|pr[oa]) {MEETING}",
     ),
+    general_verbs=Phrases("[a-z]{2,}[aei]r"),
+    inquiries=Phrases("verificar|ver se|procurar"),
+    delegations=Phrases(f"([oa] )?{NAME} (precisa( de)?|tem (que|de)|ficou de)(?= [a-z]+[aei]r )"),
     containers=Phrases(
         "(n?[oa]s?|aos|em) ((minhas?|meus) )?(lista de )?(tarefas|lembretes|afazeres|pendências)",
-        f"como {TASK}",
+        f"como {TASK}|na minha lista(?! de )",
     ),
     title_connectors=Phrases(
         f"(para|pra) (mim|eu|me {REMIND}|{REMIND} me)|por favor|dizendo",
@@ -84,7 +96,7 @@ TASK_VOCABULARY = TaskVocabulary(
 
 MEETING_VOCABULARY = MeetingVocabulary(
     cues=Phrases(
-        f"{CREATE}( {ANY_WORD}){{0,4}}? {MEETING}",
+        f"{CREATE}( (?!(d[oa]|para [oa]|pr[oa]) {MEETING}){ANY_WORD}){{0,4}}? {MEETING}",
         f"(quero|preciso de) uma? {MEETING} com",
         f"bloque(ar|ia|ie)( {ANY_WORD}){{0,2}} (horas?|agenda)",
         f"convid(ar?|e)( {ANY_WORD}){{1,7}} {TO} uma? {MEETING}",
@@ -95,7 +107,9 @@ MEETING_VOCABULARY = MeetingVocabulary(
         f"((nov|outr)[oa]|(tenho|temos) uma?) {MEETING}",
     ),
     nouns=Phrases(f"{MEETING}s?|reuniões|calendário|agenda"),
-    noun_phrases=Phrases(f"(uma? )?{MEETING}"),
+    noun_phrases=Phrases(f"(uma? )?({MEETING}|apresentação)|(tenho )?(dentista|médico)"),
+    attendee_markers=Phrases("com"),
+    topic_markers=Phrases("sobre|(para|pra) [a-z]+[aei]r"),
     containers=Phrases("(n[oa]|ao|à|em|para [oa]) ((meu|minha) )?(calendário|agenda)"),
     meals={
         DayPeriod.MORNING: Phrases("café da manhã"),
@@ -103,10 +117,10 @@ MEETING_VOCABULARY = MeetingVocabulary(
     },
     link_markers=Phrases("(o )?(link|url)( da (chamada|reunião))?( é)?|em|no|pelo|via|com"),
     location_markers=Phrases("(no |o )?local( é)?"),
-    location_prepositions=Phrases("n[oa]s?|em", "(pelo|por|via)(?= (zoom|teams|google meet))"),
+    location_prepositions=Phrases("n[oa]s?|em", "(pelo|por|via)(?= (zoom|teams|(google )?meet))"),
     location_nouns=Phrases(
         "escritório|sala|sede|café|restaurante|hotel|auditório|prédio|andar|rua|avenida|armazém",
-        "aeroporto|instalações|fábrica|loja|casa|zoom|teams|google meet",
+        "aeroporto|instalações|fábrica|loja|padaria|casa|zoom|teams|(google )?meet",
     ),
     location_terminators=Phrases("com|sobre|para|pra|e|chamad[oa]"),
 )
@@ -167,8 +181,16 @@ DEAL_VOCABULARY = DealVocabulary(
     date_markers=Phrases("para|pra|até"),
     doubts=Phrases("se|talvez|espero|quase|tomara"),
     outcomes={
-        "lost": Phrases("perdid[oa]|perdemos|perdi|perdeu"),
-        "won": Phrases("ganh[oa]|ganhamos|ganhei|ganhou|fechamos|fechei|adjudicou|assinamos"),
+        "lost": Phrases(
+            "perdid[oa]|perdemos|perdi|perdeu|desistiu(?! d)|(recusou|rejeitou)(?= a proposta)",
+            "fechou com (o |a |um )?(concorrente|concorrência|outr[oa])",
+        ),
+        "won": Phrases(
+            "ganh[oa]|ganhamos|ganhei|ganhou|fechamos|fechei|adjudicou|assinamos|negócio fechado",
+            f"{AFTER_PUNCTUATION}(já )?(assinou|fechou)"
+            r"(?=\s*($|[.,!])| (o contrato|o negócio|por|conosco|hoje|ontem)\b)",
+            "(aceitou|aprovou)(?= a proposta)",
+        ),
         "qualified": Phrases("qualificad[oa]|qualificação|qualifi(car?|que)"),
     },
     stages={"lead": Phrases("lead|prospecção"), "proposal": Phrases("proposta")},
@@ -196,7 +218,7 @@ PORTUGUESE = Vocabulary(
         "marco luz graça vitória domingo socorro flor mar rosa clara branca"
     ),
     person_markers=Phrases(
-        f"com( [oa])?( {ANY_WORD} e( [oa])?)?|ao|pr[oa]|para [oa]",
+        f"com( [oa])?( {ANY_WORD} e( [oa])?)?|ao|pr[oa]|para [oa]|^[oa]",
         "(ligar|telefonar|cobrar|pedir|avisar|convidar|contac?tar) [oa]",
     ),
     honorifics=Phrases("sra?|dra?|senhora?|dona|doutora?|eng|prof"),
@@ -208,7 +230,7 @@ PORTUGUESE = Vocabulary(
         "(urgente|importante)(?=:)|bom dia|boa (tarde|noite)",
         "(será que )?(você |tu )?(podes?|poderias?|podias?|consegues?)|vamos|dá (para|pra)",
         "(eu )?(quero|queria|gostaria|preciso|precisamos)(?! (de )?uma? )( de| que( você)?)?",
-        "(eu )?(tenho|temos) (que|de)",
+        "(eu )?((tenho|temos) (que|de)|(tô|estou) precisando)",
         f"abr(ir|e|a)( [oa])?( meu| minha)? (calendário|agenda|e ?mail)(?= (e|{CREATE}|{SEND}) )",
     ),
     closings=Phrases(
@@ -217,12 +239,14 @@ PORTUGUESE = Vocabulary(
     ),
     # Without accents, the verb of "não é preciso" is spelled like the conjunction.
     conjunctions=Phrases(r"(?<!não\s)e( depois| também| em seguida)?|depois|também|mas|em seguida"),
+    repetitions=Phrases(r"(outr[oa]|mais uma?|de novo)(?=\s*($|[.,]|com\b))"),
     questions=Phrases(
         "o que|que|qual|quais|quando(?! eu )|onde|(com )?quem|como|quant[oa]s?|por ?que",
-        f"a que horas|{TELL_ME}",
+        f"a que horas|{TELL_ME}|(dar|fornecer|providenciar) informaç(ão|ões)",
         "há|existem?|(eu )?(tenho|tem) (algum|alguma|algo)|algum|alguma|(eu )?recebi|será|cadê",
         "abr(ir|e|a) .*(calendário|agenda)|(dá me|me d[áê]) [oa]s",
-        "(me )?(mostr(ar?|e)|list(ar|e))|ler|lê|leia|ver|saber|procur(ar?|e)|verifi(car?|que)",
+        "(me )?(mostr(ar?|e)|list(ar|e))|ler|lê|leia|ver(?! com )|saber",
+        "procur(ar?|e)|verifi(car?|que)",
         f"(me {REMIND}|{REMIND} me) (o que|qual|quais|quem|onde)",
     ),
     negations=Phrases("(eu )?(não|nunca|jamais|nem)( precisa| quero)?"),
@@ -231,6 +255,7 @@ PORTUGUESE = Vocabulary(
         "remov(er?|a)|exclu(ir|i|a)|desmar(car?|que)|esque(ce|ça)|par(ar?|e) de",
     ),
     reports=Phrases("(envi|mand|agend|cri)(ei|ou)|marquei|marcou|(escrev|respond|receb)(i|eu)"),
+    states=Phrases("(es)?t(á|ão|ou?)(?= (de|em|n[oa]|fora|[a-z]+d[oa]s?) )|fica|vai estar"),
     other_requests=Phrases(
         "(adicion|guard|salv)(ar?|e) .* (aos|nos|como|lista de) (meus |novo )?contac?tos?",
         f"(me {ALERT}|{ALERT} me) (se|quando houver)",

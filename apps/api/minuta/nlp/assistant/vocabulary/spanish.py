@@ -22,6 +22,7 @@ TASK = "(tarea|recordatorio|notificación|alerta|aviso|pendiente)"
 MEETING = (
     "(reunión|junta|(video ?)?llamada|call|cita|evento|almuerzo|comida|cena|desayuno|café|demo"
     "|demostración|entrevista|encuentro|charla|visita|sesión|taller|videoconferencia|kick ?off"
+    "|1:1|uno a uno|capacitación|formación|webinar|retro(spectiva)?|comité|daily|audiencia"
     "|(zoom|cenar|almorzar|desayunar)(?= con))"
 )
 REMIND_ME = "((recuérd[ae]|recordar?|acuérda) ?me|me (recuerd[ae]s|(puedes|podrías) recordar))"
@@ -29,6 +30,7 @@ SEND = "(((re)?envi|mand|redact)(ar?|es?)|escrib(ir?|e|as?))(les?)?"
 TELL = "(di|diga|decir?|avisar?|informar?|preguntar?|comentar?)(les?)?"
 REPLY = "(respond(er?|a)|contest(ar?|e))(les?)?"
 EMAIL = "(correo( electrónico)?|e ?mail|mail|mensaje|respuesta)"
+NAME = f"{ANY_WORD}( {ANY_WORD})??"
 IT_IS = "((que |esto )?es|con|como|de)"
 
 TASK_VOCABULARY = TaskVocabulary(
@@ -44,12 +46,22 @@ TASK_VOCABULARY = TaskVocabulary(
         r"(recordar|recuerda)(?! me\b)",
         "(avísa|alérta|notifíca)r? ?me(?! si )",
     ),
-    obligations=Phrases("(yo )?(necesit(o|amos)(?! una? )|(tengo|tenemos|hay) que)"),
+    obligations=Phrases("(yo )?(necesit(o|amos)(?! una? )|(tengo|tenemos|hay) que|me toca)"),
     verbs=Phrases(
         "llamar|telefonear|revisar|preparar|enviar|mandar|terminar|finalizar|entregar|firmar",
         "pagar|comprar|renovar|escribir|cobrar|imprimir|corregir|confirmar|aprobar|contactar",
         "hablar con|hacer|pedir|analizar|recoger|emitir|actualizar|dar(le)? seguimiento",
         "(pídele|pedirle|llama|llamarle|marcarle) al?|facturar|cotizar|che(c|que)ar|validar",
+        "(enviar|mandar|pagar|cobrar|entregar|confirmar|devolver)les?",
+        "presentar|elaborar|archivar|probar|solicitar|tramitar|gestionar|devolver|transferir",
+        "(re)?llenar|resolver|estudiar|escanear|encargar|reclamar|repasar|dar de (alta|baja)",
+        f"{CREATE}( el| l[oa]s?| una?)? {ANY_WORD} (del|(de|para) la|para el) {MEETING}",
+    ),
+    general_verbs=Phrases("[a-z]{2,}[aei]r(les?)?"),
+    inquiries=Phrases("verificar|comprobar|ver si|buscar"),
+    delegations=Phrases(
+        f"{NAME} (tiene que|debe|quedó en)(?= (?!cerrar)[a-z]+[aei]r )",
+        f"que {NAME}(?= (revise|prepare|envíe|mande|llame|haga|termine|actualice|confirme|firme) )",
     ),
     containers=Phrases(
         "(a|en) (mis?|las?|los) (lista de )?(tareas|recordatorios|pendientes)", f"como {TASK}"
@@ -80,7 +92,7 @@ TASK_VOCABULARY = TaskVocabulary(
 
 MEETING_VOCABULARY = MeetingVocabulary(
     cues=Phrases(
-        f"{CREATE}( {ANY_WORD}){{0,4}}? {MEETING}",
+        f"{CREATE}( (?!(del|(de|para) la|para el) {MEETING}){ANY_WORD}){{0,4}}? {MEETING}",
         f"(quiero|necesito) una? {MEETING} con",
         f"invit(ar?|e)( {ANY_WORD}){{1,7}} a una? {MEETING}",
         "agend(ar|e|ame|a una?)",
@@ -92,16 +104,20 @@ MEETING_VOCABULARY = MeetingVocabulary(
         f"((nuev|otr)[oa]|(tengo|tenemos) una?) {MEETING}",
     ),
     nouns=Phrases(f"{MEETING}(e?s)?|calendario|agenda"),
-    noun_phrases=Phrases(f"(una? )?{MEETING}"),
+    noun_phrases=Phrases(f"(una? )?({MEETING}|presentación)|(tengo )?(dentista|médico)"),
+    attendee_markers=Phrases("con"),
+    topic_markers=Phrases("sobre|para [a-z]+[aei]r"),
     containers=Phrases("((a|en) (mi|el|la)|al) (calendario|agenda)"),
     meals={DayPeriod.MORNING: Phrases("desayun(o|ar)"), DayPeriod.EVENING: Phrases("cenar?")},
     link_markers=Phrases("(el )?(enlace|link|url)( de la (llamada|reunión))?( es)?|en|por|vía|con"),
     location_markers=Phrases("(con |la )?ubicación( es| en)?|lugar(?=:)"),
-    location_prepositions=Phrases("en( el| la| l[oa]s)?", "(por|vía)(?= (zoom|teams|google meet))"),
+    location_prepositions=Phrases(
+        "en( el| la| l[oa]s)?", "(por|vía)(?= (zoom|teams|(google )?meet))"
+    ),
     location_nouns=Phrases(
         "oficinas?|despacho|sala|sede|café|cafetería|restaurante|hotel|auditorio|edificio|planta",
         "instalaciones|fábrica|tienda|notaría|banco",
-        "calle|avenida|almacén|aeropuerto|casa|zoom|teams|google meet",
+        "calle|avenida|almacén|aeropuerto|casa|zoom|teams|(google )?meet",
     ),
     location_terminators=Phrases("con|sobre|para|y|llamad[oa]|titulad[oa]"),
 )
@@ -155,14 +171,20 @@ DEAL_VOCABULARY = DealVocabulary(
     doubts=Phrases("si|quizás?|tal vez|espero|casi|ojalá"),
     outcomes={
         "lost": Phrases(
-            "perdid[oa]|perdimos|perdí|perdió|se cayó(?= (el negocio|el trato|la venta))"
+            "perdid[oa]|perdimos|perdí|perdió|se cayó(?= (el negocio|el trato|la venta|lo de))",
+            "rechazó(?= la (propuesta|oferta))|se fue con (la competencia|otro)|se echó atrás",
         ),
-        "won": Phrases("ganad[oa]|ganamos|gané|ganó|cerramos|firmamos(?= con)"),
+        "won": Phrases(
+            "ganad[oa]|ganamos|gané|ganó|cerramos|cerré|(hemos|he|trato) cerrado|firmamos(?= con)",
+            f"{AFTER_PUNCTUATION}(ya )?(firmó|ha firmado)"
+            r"(?=\s*($|[.,!])| (el contrato|por|hoy|ayer)\b)",
+            "(aceptó|aprobó|ha aceptado)(?= la (propuesta|oferta))",
+        ),
         "qualified": Phrases("cu?alificad[oa]|cu?alificación|cu?alifi(car?|que)"),
     },
     stages={"lead": Phrases("lead|prospecto|cliente potencial"), "proposal": Phrases("propuesta")},
     other_objects=Phrases(
-        r"(el|las?|los|una?|sus?) (?!negocio|oportunidad|(con)?trato|acuerdo)\w+"
+        r"(el|las?|los|una?|sus?) (?!negocio|oportunidad|(con)?trato|acuerdo|propuesta|oferta)\w+"
     ),
     value_markers=Phrases("valor|vale|importe|monto|precio|por"),
     relative_changes=Phrases(
@@ -185,7 +207,7 @@ SPANISH = Vocabulary(
     ambiguous_given_names=build_word_set(
         "marco luz paz sol mar domingo julio abril victoria cruz rosa clara blanca"
     ),
-    person_markers=Phrases(f"con( {ANY_WORD} y)?|a"),
+    person_markers=Phrases(f"con( {ANY_WORD} y)?|a|^que"),
     honorifics=Phrases("sra?|srta|dra?|señora?|doña|don|doctora?|ing|lic"),
     affiliations=Phrases("del?"),
     project_nouns=Phrases("proyecto"),
@@ -195,7 +217,7 @@ SPANISH = Vocabulary(
         "(urgente|importante)(?=:)|buenos días|buenas (tardes|noches)",
         "(me )?(puedes?|podrías?|podés)(?! recordar )|vamos a|ayúdame a",
         "(yo )?(quiero|quisiera|me gustaría|necesito|necesitamos)(?! una? )( que)?",
-        "(yo )?(tengo|tenemos|hay) que|debo",
+        "(yo )?(tengo|tenemos|hay) que|debo|me toca",
         f"abr(ir|e)( el| la| mi)? (calendario|agenda|correo)(?= (y|{CREATE}|{SEND}) )",
     ),
     closings=Phrases(
@@ -203,6 +225,7 @@ SPANISH = Vocabulary(
         f"{AFTER_PUNCTUATION}((muchas )?gracias|vale|ok)",
     ),
     conjunctions=Phrases("y( luego| también| después| además)?|luego|después|también|además|pero"),
+    repetitions=Phrases(r"(otra vez|otr[oa]|una más)(?=\s*($|[.,]|con\b))"),
     questions=Phrases(
         "qué|cuál(es)?|cuándo|dónde|(con )?quién(es)?|cómo|cuánt[oa]s?|(por|a|para) qué|hay",
         "tengo (algún|alguna|algo)|algún|alguna|he recibido|recibí",
@@ -216,6 +239,7 @@ SPANISH = Vocabulary(
         "suprim(ir|e|a)|olvida|olvídate|deja de",
     ),
     reports=Phrases("(envi|mand|agend|program)(ó|ado)|(escrib|respond|recib)(í|ió|ido)"),
+    states=Phrases("est(án?|oy|amos|ará)(?= (de|en|fuera|[a-z]+d[oa]s?) )"),
     other_requests=Phrases(
         "(agregar?|guardar?|añad(ir|e)) .* (a|en|como) (mis? |los |nuevo )?contactos?",
         "(avísa|alérta|notifíca)r? ?me si",

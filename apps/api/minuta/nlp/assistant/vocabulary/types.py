@@ -13,6 +13,9 @@ class TaskVocabulary:
     indirect_cues: Phrases  # "don't forget"
     obligations: Phrases  # "I have to"
     verbs: Phrases  # "call", "review"
+    general_verbs: Phrases  # "get", "run", which start a task only with a later day
+    inquiries: Phrases  # "check if", which is a task only with a date and one of the records
+    delegations: Phrases  # "have Ana" or "Ana needs to", before a verb
     containers: Phrases  # "to my to-do list"
     title_connectors: Phrases  # "to", "about"
     assignments: Phrases  # "assign it to"
@@ -27,6 +30,8 @@ class MeetingVocabulary:
     nouns: Phrases  # "meeting", "lunch"
     noun_phrases: Phrases  # "team meeting"
     containers: Phrases  # "on my calendar"
+    attendee_markers: Phrases  # "with"
+    topic_markers: Phrases  # "to discuss"
     meals: Mapping[DayPeriod, Phrases]  # "dinner", which makes "at 7" 19:00
     link_markers: Phrases  # "the link is"
     location_markers: Phrases  # "location"
@@ -84,10 +89,12 @@ class Vocabulary:
     preambles: Phrases  # "please", "can you"
     closings: Phrases  # "thanks"
     conjunctions: Phrases  # "and then"
+    repetitions: Phrases  # "another", in "and another on Tuesday"
     questions: Phrases  # "what", "show"
     negations: Phrases  # "don't"
     cancellations: Phrases  # "delete", "cancel"
     reports: Phrases  # "sent", "scheduled"
+    states: Phrases  # "is", in "Ana is away until Monday"
     other_requests: Phrases  # What the assistant cannot do: "reschedule", "create a contact"
 
     creation_verbs: Phrases  # "schedule a", which a title leaves out

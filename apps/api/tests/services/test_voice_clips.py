@@ -7,12 +7,14 @@ from minuta.services import voice_clips
 from minuta.services.voice_recognition import reply_to_clip
 from tests.support.api_client import get_error, get_field_errors
 from tests.support.audio import (
+    PLAYLISTS,
     encode_samples,
     generate_noise,
     generate_silence,
     patch_engine_method,
     transcribe_clip,
 )
+from tests.support.reviews import PROPOSAL_AAC
 
 
 @pytest.fixture
@@ -47,6 +49,17 @@ def test_clip_over_a_minute_is_refused(client):
 @pytest.mark.parametrize("content", [b"", b"not audio"])
 @pytest.mark.usefixtures("inline_worker")
 def test_clip_that_is_not_audio_is_refused(client, content):
+    assert get_field_errors(transcribe_clip(client, content)) == {"audio": ["invalid_audio"]}
+
+
+@pytest.mark.parametrize("content", PLAYLISTS.values(), ids=PLAYLISTS)
+@pytest.mark.usefixtures("inline_worker")
+def test_playlist_is_refused_although_the_file_that_it_names_is_audio(
+    client, tmp_path, monkeypatch, content
+):
+    (tmp_path / "other.aac").write_bytes(PROPOSAL_AAC)
+    monkeypatch.chdir(tmp_path)
+
     assert get_field_errors(transcribe_clip(client, content)) == {"audio": ["invalid_audio"]}
 
 

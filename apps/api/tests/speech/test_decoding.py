@@ -72,14 +72,6 @@ def test_metadata_that_is_not_utf8_is_ignored():
     assert measure_seconds(content) == 2
 
 
-def test_playlist_cannot_name_another_file(tmp_path, monkeypatch):
-    monkeypatch.chdir(tmp_path)
-    (tmp_path / "other.aac").write_bytes(PROPOSAL_AAC)
-
-    with pytest.raises(SpeechError, match="not a supported"):
-        decode_bytes(b"ffconcat version 1.0\nfile other.aac\n")
-
-
 @given(prefix_length=st.integers(0, 2000), suffix=st.binary(max_size=200))
 def test_any_bytes_decode_or_raise_speech_error(prefix_length, suffix):
     with suppress(SpeechError):

@@ -3,10 +3,11 @@ from itertools import repeat
 import numpy as np
 import pytest
 
+from minuta.speech.errors import SpeechError
 from minuta.speech.splitting import split_into_parts, split_recording
 from minuta.speech.types import SAMPLES_PER_MS
-from tests.support.audio import decode_bytes, generate_noise, generate_silence
-from tests.support.reviews import FIXTURE_DIRECTORY
+from tests.support.audio import PLAYLISTS, decode_bytes, generate_noise, generate_silence
+from tests.support.reviews import FIXTURE_DIRECTORY, PROPOSAL_AAC
 
 
 @pytest.fixture
@@ -46,3 +47,13 @@ def test_playback_copy_has_its_index_before_its_audio(split):
     content = split.playback_file.read_bytes()
 
     assert content.index(b"moov") < content.index(b"mdat")
+
+
+@pytest.mark.parametrize("extension", PLAYLISTS)
+def test_playlist_is_refused_although_the_file_that_it_names_is_audio(tmp_path, extension):
+    (tmp_path / "other.aac").write_bytes(PROPOSAL_AAC)
+    playlist_file = tmp_path / f"recording.{extension}"
+    playlist_file.write_bytes(PLAYLISTS[extension])
+
+    with pytest.raises(SpeechError, match="not a supported"):
+        split_recording(playlist_file, tmp_path)

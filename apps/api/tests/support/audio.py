@@ -14,6 +14,12 @@ from minuta.speech.decoding import decode_audio
 from minuta.speech.types import SAMPLE_RATE
 from tests.support.reviews import PROPOSAL_AAC, get_meeting
 
+# Each names the file other.aac in its own directory.
+PLAYLISTS = {
+    "ffconcat": b"ffconcat version 1.0\nfile other.aac\n",
+    "m3u8": b"#EXTM3U\n#EXT-X-TARGETDURATION:3\n#EXTINF:3,\nother.aac\n#EXT-X-ENDLIST\n",
+}
+
 
 def decode_bytes(content, max_seconds=600):
     return np.concatenate(list(decode_audio(BytesIO(content), max_seconds)))

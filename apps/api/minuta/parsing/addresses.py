@@ -15,6 +15,9 @@ def parse_email(text: str) -> str:
         )
     except EmailNotValidError as error:
         raise ParseError("invalid_email", "not an e-mail address") from error
+    # In a header, the email package decodes an encoded word into other addresses or headers.
+    if "=?" in email.local_part:
+        raise ParseError("invalid_email", "the local part has an RFC 2047 encoded word")
     return email.normalized
 
 

@@ -144,6 +144,13 @@ def test_line_break_in_the_subject_adds_no_header(client, mailbox):
     assert mailbox.list_sent_messages()[0]["Cc"] is None
 
 
+@pytest.mark.usefixtures("mailbox")
+def test_recipient_that_encodes_a_header_is_refused(client):
+    draft = create_email_draft(client, to=["=?utf-8?q?rui=0d=0acc=3a_eva?=@elm.example"])
+
+    assert get_field_errors(confirm_draft(client, draft)) == {"to": ["invalid_email"]}
+
+
 def test_reply_is_sent_in_the_thread_of_its_item(client, mailbox):
     received_message = build_mail()
     draft = create_email_draft(client, replyToItemId=mailbox.receive_item(received_message)["id"])

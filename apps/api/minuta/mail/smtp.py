@@ -49,7 +49,11 @@ def build_message(
     """Build a plain-text message. It replies to the last of thread_message_ids, if any."""
     sender = _build_address(sender_address, _sanitize_header_text(sender_name))
     message = EmailMessage(MESSAGE_POLICY)
-    message["From"] = sender
+    if str(sender).isascii():
+        # Folding would drop the quotes of a long name, whose commas then separate addresses.
+        message.set_raw("From", str(sender))
+    else:
+        message["From"] = sender
     message["To"] = [_build_address(address) for address in to]
     message["Subject"] = _sanitize_header_text(subject)
     message["Date"] = formatdate(usegmt=True)

@@ -21,6 +21,22 @@ def test_message_is_sent_from_the_users_mailbox(client, mailbox):
     assert (message["Subject"], message.get_content().strip()) == ("Preço", "Olá, Rui.")
 
 
+@pytest.mark.parametrize(
+    "display_name",
+    [
+        "Marta Silva, Head of Regional Sales and Partnerships, Alder Foods International",
+        "João Muñoz, Diretor Comercial e de Operações, Alder Foods Importação e Exportação",
+    ],
+)
+def test_display_name_with_a_comma_stays_one_sender(client, mailbox, display_name):
+    client.patch("/account", json={"displayName": display_name})
+
+    send_as_user(client)
+
+    [message] = mailbox.list_sent_messages()
+    assert [sender.addr_spec for sender in message["From"].addresses] == [client.email]
+
+
 def test_reply_continues_the_thread(client, mailbox):
     message_id = f"<{'a' * 90}@alder.example>"
     item = mailbox.receive_item(f"Message-ID: {message_id}\r\n".encode() + bytes(build_mail()))

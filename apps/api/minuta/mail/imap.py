@@ -62,7 +62,10 @@ class InboxReader:
         """Open INBOX read-only and return its UIDVALIDITY."""
         self._client = open_client(self._login, self._policy)
         try:
-            return int(self._client.select_folder("INBOX", readonly=True)[b"UIDVALIDITY"])
+            response = self._client.select_folder("INBOX", readonly=True)
+            if b"UIDVALIDITY" not in response:
+                raise MailError(MailErrorCode.SERVER_ERROR)
+            return int(response[b"UIDVALIDITY"])
         except BaseException:
             self.close()
             raise

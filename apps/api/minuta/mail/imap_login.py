@@ -58,6 +58,9 @@ def _authenticate_client(client: IMAPClient, login: ServerLogin) -> None:
             client.login(login.username, login.password)
         else:
             raise LoginError("LOGINDISABLED")
+    except ValueError:
+        # imapclient sends no LOGIN command with a line break or a non-ASCII character.
+        raise MailError(MailErrorCode.PASSWORD_REFUSED) from None
     except LoginError as error:
         has_oauth = any(client.has_capability(f"AUTH={name}") for name in OAUTH_MECHANISMS)
         if has_oauth and not client.has_capability("AUTH=PLAIN"):

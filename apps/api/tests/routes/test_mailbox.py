@@ -14,6 +14,8 @@ from minuta.services import mailboxes
 from tests.support.api_client import get_error, get_field_errors
 from tests.support.mail import put_mailbox
 
+MINIMAL_IMAP_REPLY = "* CAPABILITY IMAP4rev1\r\n{tag} OK Done"
+
 
 def run_scripted_server(greeting, reply, uses_tls=True):
     """Run a server that answers every command with reply, where {tag} is its first word."""
@@ -157,6 +159,20 @@ def test_url_as_a_host_is_a_field_error(client, mail_servers):
     response = put_mailbox(client, mail_servers, imapHost="imaps://localhost/")
 
     assert get_field_errors(response) == {"imapHost": ["invalid_host"]}
+
+
+def test_username_that_would_add_an_imap_command_is_refused(client, mail_servers):
+    with run_scripted_server("* OK", MINIMAL_IMAP_REPLY) as port:
+        response = put_mailbox(client, mail_servers, imapPort=port, username="marta\r\nA1 NOOP")
+
+    assert get_field_errors(response) == {"imap": ["password_refused"]}
+
+
+def test_inbox_without_uid_validity_is_a_server_error(client, mail_servers):
+    with run_scripted_server("* OK", MINIMAL_IMAP_REPLY) as port:
+        response = put_mailbox(client, mail_servers, imapPort=port)
+
+    assert get_field_errors(response) == {"imap": ["server_error"]}
 
 
 def test_disconnect_removes_the_mailbox(client, mailbox):

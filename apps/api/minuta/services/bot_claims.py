@@ -19,6 +19,7 @@ from minuta.models.meeting import Meeting, MeetingStatus
 from minuta.services.audio_files import resolve_audio_path
 from minuta.services.bot_requests import BOT_STATUSES, build_join_target
 from minuta.services.bot_results import end_request
+from minuta.services.lookup import find_record
 from minuta.services.meeting_status import change_status
 from minuta.services.transactions import WriteTransaction, begin_write
 
@@ -91,7 +92,7 @@ class BotClaim:
 
     def _release_request(self, transaction: WriteTransaction, request: BotRequest) -> None:
         request.lease_expires_at = None
-        if meeting := db.session.get(Meeting, self.meeting_id):
+        if meeting := find_record(self.owner_id, Meeting, self.meeting_id):
             meeting.is_bot_in_lobby = False
             transaction.record_change(meeting)
 
@@ -100,7 +101,7 @@ class BotClaim:
 
     def _find_current_meeting(self) -> Meeting | None:
         """Return the meeting, or None when it no longer needs a bot in the claimed call."""
-        meeting = db.session.get(Meeting, self.meeting_id)
+        meeting = find_record(self.owner_id, Meeting, self.meeting_id)
         if meeting is None or meeting.status not in BOT_STATUSES:
             return None
         is_moved = meeting.call_url != self.call_url or meeting.starts_at > get_current_time()
@@ -114,7 +115,7 @@ def claim_request(owner_id: UUID, request_id: UUID) -> BotClaim | None:
         request = db.session.get(BotRequest, request_id)
         if request is None or request.lease_expires_at:
             return None
-        meeting = db.session.get(Meeting, request.meeting_id)
+        meeting = find_record(owner_id, Meeting, request.meeting_id)
         if meeting is None or meeting.status is not MeetingStatus.BOT_REQUESTED:
             return None
         if meeting.starts_at > transaction.now:

@@ -1,14 +1,14 @@
 """Ends a bot request with a recording or a failure."""
 
-from functools import partial
 from zoneinfo import ZoneInfo
 
 from minuta.bot.errors import BotFailure
 from minuta.extensions import db
 from minuta.models.bot_request import BotRequest
 from minuta.models.meeting import Meeting
-from minuta.services.audio_files import resolve_audio_path
+from minuta.services.audio_files import delete_paths_after_commit, resolve_audio_path
 from minuta.services.bot_requests import fail_meeting
+from minuta.services.lookup import find_record
 from minuta.services.meeting_audio import attach_audio
 from minuta.services.transactions import WriteTransaction
 
@@ -29,6 +29,6 @@ def end_request(
         attach_audio(transaction, request.meeting_id, request.audio_path, recorded_at)
         return
 
-    transaction.run_after_commit(partial(audio_file.unlink, missing_ok=True))
-    if meeting := db.session.get(Meeting, request.meeting_id):
+    delete_paths_after_commit(transaction, [audio_file])
+    if meeting := find_record(request.owner_id, Meeting, request.meeting_id):
         fail_meeting(transaction, meeting, failure or BotFailure.NO_SOUND)

@@ -45,11 +45,10 @@ class SenderIndex:
         self._choices_by_address = _load_latest_choices(owner_id, sender_addresses)
         self._open_records_by_company = _load_open_records_by_company(owner_id)
         self._open_record_ids = _collect_ids(self._open_records_by_company)
-        self._linked_records = _load_linked_records(
-            _collect_ids(
-                self._contacts_by_address, self._companies_by_address, self._companies_by_domain
-            )
+        sender_record_ids = _collect_ids(
+            self._contacts_by_address, self._companies_by_address, self._companies_by_domain
         )
+        self._linked_records = _load_linked_records(owner_id, sender_record_ids)
 
     def list_candidates(self, address: str) -> Iterator[LinkCandidate]:
         domain_company_ids = {
@@ -107,9 +106,10 @@ def _load_open_records_by_company(owner_id: UUID) -> dict[UUID | None, set[UUID]
     return _group_ids(union_all(projects, deals))
 
 
-def _load_linked_records(record_ids: set[UUID]) -> dict[UUID, set[UUID]]:
-    outgoing_links = select(Link.from_id, Link.to_id).where(Link.from_id.in_(record_ids))
-    incoming_links = select(Link.to_id, Link.from_id).where(Link.to_id.in_(record_ids))
+def _load_linked_records(owner_id: UUID, record_ids: set[UUID]) -> dict[UUID, set[UUID]]:
+    is_owned = Link.owner_id == owner_id
+    outgoing_links = select(Link.from_id, Link.to_id).where(is_owned, Link.from_id.in_(record_ids))
+    incoming_links = select(Link.to_id, Link.from_id).where(is_owned, Link.to_id.in_(record_ids))
     return _group_ids(union_all(outgoing_links, incoming_links))
 
 

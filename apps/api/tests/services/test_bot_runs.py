@@ -212,6 +212,14 @@ def test_recording_of_a_deleted_meeting_gets_another_meeting(bot, client):
     assert [meeting["status"] for meeting in meetings] == ["processing"]
 
 
+def test_bot_ignores_another_users_meeting_that_reuses_the_deleted_id(bot, client, other_client):
+    reuse_id = partial(other_client.create_meeting, id=str(bot.meeting_id))
+
+    bot.run_job([LOBBY, bot.delete_meeting, reuse_id, LOBBY, UNEXPECTED_POLL])
+
+    assert client.list_synced_records("meeting") == []
+
+
 def test_bot_and_phone_recordings_both_survive(app, bot, client):
     def attach_phone_audio():
         with app.app_context(), begin_write(client.user_id) as transaction:

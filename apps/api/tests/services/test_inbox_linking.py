@@ -113,3 +113,11 @@ def test_another_users_records_are_not_candidates(other_client, mailbox):
     create_company_deal(other_client, name="Alder renewal")
 
     assert mailbox.receive_item(build_mail(subject="Alder renewal"))["linkCandidateIds"] == []
+
+
+def test_another_users_link_between_the_same_ids_is_ignored(client, other_client, mailbox):
+    records = [client.create_contact(email="rui@alder.example"), client.create_deal()]
+    first_task, second_task = (other_client.create_task(id=record["id"]) for record in records)
+    other_client.create_link("task", first_task, "task", second_task)
+
+    assert mailbox.receive_item(build_mail())["linkCandidateIds"] == []

@@ -27,7 +27,10 @@ export async function readResponse<Data>(call: Promise<ApiResult<Data>>): Promis
   const { data, error, response } = await call.catch((cause: unknown) => {
     throw new NetworkError('The request got no complete response', { cause });
   });
-  if (response.ok) return data as Data;
+  if (response.ok) {
+    if (isBodyTruncated(data, response)) throw new NetworkError('The response body is truncated');
+    return data as Data;
+  }
   if (isErrorResponse(error)) throw new ApiError(response.status, error.error);
   // A proxy or a captive portal answered, which says nothing about the request itself.
   throw new NetworkError(`A response with status=${response.status} is not from the API`);
@@ -44,6 +47,16 @@ export function serializeFormData(body: object | undefined): FormData {
     if (value !== undefined) formData.append(name, value);
   }
   return formData;
+}
+
+/**
+ * On Android, Expo's fetch resolves with the bytes that arrived before a disconnect or a timeout.
+ * Partial JSON fails to parse, which leaves empty and binary bodies to detect.
+ */
+function isBodyTruncated(body: unknown, { status, headers }: Response): boolean {
+  if (!body) return status !== 204;
+  const { byteLength = Infinity } = body as Partial<ArrayBuffer>;
+  return byteLength < Number(headers.get('Content-Length'));
 }
 
 function isErrorResponse(body: unknown): body is Schemas['ErrorResponse'] {

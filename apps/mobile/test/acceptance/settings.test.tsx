@@ -89,6 +89,20 @@ it('hands the export to the share sheet', async () => {
   expect(Buffer.from(bytes).toString('latin1')).toContain('csv/contacts.csv');
 });
 
+it('does not share a truncated export', async () => {
+  const { device } = await renderSettings();
+  device.network.interceptOnce('GET /account/export', async (_request, sendRequest) => {
+    const response = await sendRequest();
+    const archive = await response.arrayBuffer();
+    return new Response(archive.slice(0, -1), { headers: response.headers });
+  });
+
+  await pressButton('Export everything');
+
+  expect(await screen.findByText(/Check your connection/)).toBeOnTheScreen();
+  expect(device.sharing.sharedFiles).toEqual([]);
+});
+
 describe('sign-out', () => {
   const getDialogMessage = ({ dialogs }: TestDevice) =>
     dialogs.requestConfirmation.mock.lastCall?.[0].message;

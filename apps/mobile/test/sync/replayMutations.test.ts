@@ -38,6 +38,20 @@ it('creates one record when the reply is lost twice', async () => {
   expect(await listServerRecords(account, 'task')).toHaveLength(1);
 });
 
+it('keeps a record when the reply to its edit has headers but no body', async () => {
+  const { phone, id } = await openClientsWithTask();
+  phone.network.interceptOnce('PATCH /tasks', async (_request, sendRequest) => {
+    const { status } = await sendRequest();
+    return new Response('', { status });
+  });
+  phone.updateRecord('task', id, { title: 'Edited' });
+
+  await phone.replayMutations();
+  await synchronizeSession(phone);
+
+  expect(phone.store.getState().records.task.get(id)?.title).toBe('Edited');
+});
+
 it('sends a company and its deal in order after a restart', async () => {
   const phone = openSyncClient(account);
   const companyId = phone.createRecord('company', { name: 'Alder Foods' });

@@ -1,13 +1,15 @@
 import {
   AudioModule,
   AudioQuality,
+  getRecordingPermissionsAsync,
   IOSOutputFormat,
-  requestNotificationPermissionsAsync,
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
   type AudioRecorder,
 } from 'expo-audio';
 import { Platform } from 'react-native';
+
+import { nativeNotifications } from './notifications';
 
 const ANDROID_13_API_LEVEL = 33;
 
@@ -104,11 +106,16 @@ function wrapRecorder(
 }
 
 export const nativeMicrophone: Microphone = {
-  requestPermission: async () => (await requestRecordingPermissionsAsync()).granted,
+  async requestPermission() {
+    // Android can open its permission activity even for a granted permission, which pauses the app
+    // while the user holds the talk button.
+    if ((await getRecordingPermissionsAsync()).granted) return true;
+    return (await requestRecordingPermissionsAsync()).granted;
+  },
   async requestBackgroundPermission() {
     // From Android 13 on, expo-audio refuses to start its service without a visible notification.
     if (Platform.OS !== 'android' || Platform.Version < ANDROID_13_API_LEVEL) return true;
-    return (await requestNotificationPermissionsAsync()).granted;
+    return nativeNotifications.requestPermission();
   },
   async prepareRecorder(options) {
     await setAudioModeAsync({

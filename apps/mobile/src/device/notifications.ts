@@ -45,6 +45,8 @@ export const nativeNotifications: Notifications = {
   },
   hasPermission: async () => (await ExpoNotifications.getPermissionsAsync()).granted,
   async requestPermission() {
+    // On Android, a request can pause the app even when the permission is granted.
+    if (await nativeNotifications.hasPermission()) return true;
     const ios = { allowAlert: true, allowSound: true };
     return (await ExpoNotifications.requestPermissionsAsync({ ios })).granted;
   },

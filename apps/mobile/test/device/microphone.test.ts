@@ -2,7 +2,7 @@ import type { RecorderOptions } from '../../src/device/microphone';
 
 const MAX_DURATION_MS = 60_000;
 
-/** Loads the adapter, which reads the platform at import, over a mocked expo-audio. */
+/** Loads the adapter, which reads the platform at import, over mocked Expo modules. */
 function loadMicrophone(platform: { OS: 'ios' | 'android'; Version?: number }) {
   const nativeRecorder = {
     uri: 'file:///containers/1A2B/Documents/ExpoAudio/recording-1.aac',
@@ -17,11 +17,16 @@ function loadMicrophone(platform: { OS: 'ios' | 'android'; Version?: number }) {
     AudioModule: { AudioRecorder: jest.fn(() => nativeRecorder) },
     AudioQuality: { HIGH: 96 },
     IOSOutputFormat: { MPEG4AAC: 'aac ' },
-    requestNotificationPermissionsAsync: jest.fn().mockResolvedValue({ granted: false }),
+    getRecordingPermissionsAsync: jest.fn().mockResolvedValue({ granted: false }),
+    requestRecordingPermissionsAsync: jest.fn().mockResolvedValue({ granted: true }),
     setAudioModeAsync: jest.fn(),
   };
   jest.resetModules();
   jest.doMock('expo-audio', () => expoAudio);
+  jest.doMock('expo-notifications', () => ({
+    getPermissionsAsync: async () => ({ granted: false }),
+    requestPermissionsAsync: async () => ({ granted: false }),
+  }));
   jest.doMock('react-native', () => ({ Platform: platform }));
   const { nativeMicrophone: microphone } = jest.requireActual<
     typeof import('../../src/device/microphone')
@@ -45,6 +50,21 @@ it.each([
   expect(expoAudio.AudioModule.AudioRecorder).toHaveBeenCalledWith(
     expect.objectContaining({ extension: '.aac', directory: 'document', outputFormat }),
   );
+});
+
+it('requests a missing microphone permission', async () => {
+  const { microphone, expoAudio } = loadMicrophone({ OS: 'android' });
+
+  expect(await microphone.requestPermission()).toBe(true);
+  expect(expoAudio.requestRecordingPermissionsAsync).toHaveBeenCalled();
+});
+
+it('does not request a microphone permission that is granted', async () => {
+  const { microphone, expoAudio } = loadMicrophone({ OS: 'android' });
+  expoAudio.getRecordingPermissionsAsync.mockResolvedValue({ granted: true });
+
+  expect(await microphone.requestPermission()).toBe(true);
+  expect(expoAudio.requestRecordingPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('enables background recording', async () => {

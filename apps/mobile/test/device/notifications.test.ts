@@ -11,6 +11,7 @@ jest.mock('expo-notifications/build/NotificationScheduler', () => ({
   cancelScheduledNotificationAsync: jest.fn(),
 }));
 jest.mock('expo-notifications/build/NotificationPermissionsModule', () => ({
+  getPermissionsAsync: jest.fn(async () => ({ granted: false })),
   requestPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
 jest.mock('expo-notifications', () => ({
@@ -60,6 +61,13 @@ it('requests alerts and sounds but no badge on iOS', async () => {
     allowAlert: true,
     allowSound: true,
   });
+});
+
+it('does not request a permission that is granted', async () => {
+  permissions.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
+
+  expect(await nativeNotifications.requestPermission()).toBe(true);
+  expect(permissions.requestPermissionsAsync).not.toHaveBeenCalled();
 });
 
 it('reports a denied permission', async () => {

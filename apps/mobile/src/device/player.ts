@@ -40,7 +40,10 @@ export const nativePlayer: Player = {
       const subscription = player.addListener('playbackStatusUpdate', (status) => {
         if (status.error) reject(new Error(`Loading uri=${source.uri} failed: ${status.error}`));
         else if (status.isLoaded) resolve();
-        onStatus({ state: getStreamState(status), positionMs: status.currentTime * 1000 });
+        const state = getStreamState(status);
+        // Android reports a pause while it buffers the position at which play() is to start.
+        if (state === 'paused' && status.isBuffering) return;
+        onStatus({ state, positionMs: status.currentTime * 1000 });
       });
       signal.addEventListener('abort', () => {
         subscription.remove();

@@ -81,3 +81,13 @@ it.each([
 
   expect(onStatus).toHaveBeenLastCalledWith({ state: expectedState, positionMs: 2000 });
 });
+
+it('does not report the buffering before playback as a pause', async () => {
+  const { stream, onStatus, emitStatus } = await openStream();
+  await stream.playFrom(1_800_000);
+  onStatus.mockClear();
+
+  emitStatus({ isLoaded: false, isBuffering: true });
+
+  expect(onStatus).not.toHaveBeenCalled();
+});

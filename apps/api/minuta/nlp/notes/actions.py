@@ -96,7 +96,7 @@ def build_action(
     text, kind = sentence.text, clause.cue.kind
     masked_text = mask_dates(text, deadlines)
     predicate = masked_text[clause.verb_end : clause.end].replace(DATE_MASK, "")
-    complement = lowercase_initial(clause.passive_subject) + predicate
+    complement = f"{lowercase_initial(clause.passive_subject)} {predicate}"
     context = " ".join([*(previous.text for previous in previous_sentences), text[: clause.start]])
     condition = text[slice(*clause.condition_span)]
     addressee = find_addressee(masked_text, clause.start, vocabulary)

@@ -17,7 +17,7 @@ AGENDA_KINDS = {ActionKind.PLAN, *TENTATIVE_KINDS}
 # "Let's discuss the budget" announces a topic when at least this many sentences follow.
 MIN_DISCUSSION_SENTENCES = 4
 # The distance in sentences within which an allocation continues a list of assignments.
-MAX_LIST_ITEM_DISTANCE = 1
+MAX_LIST_ITEM_DISTANCE = 4
 # A meeting of this length has little discussion that could be mistaken for a step.
 MAX_SHORT_MEETING_SENTENCES = 40
 

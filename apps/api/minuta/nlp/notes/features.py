@@ -44,6 +44,7 @@ def extract_wording_features(action: Action, conversation: Conversation) -> Feat
     vocabulary = conversation.vocabulary
     return {
         "has_task_verb": vocabulary.is_task_phrase(action.title),
+        "has_general_verb": action.title.split()[0].lower() in vocabulary.verbs.general,
         "has_implied_verb": action.cue.implied_verb is not None,
         "has_specific_object": has_specific_object(action.title, vocabulary),
         "has_deliverable": bool(vocabulary.deliverables.search(action.title)),

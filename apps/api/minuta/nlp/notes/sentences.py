@@ -97,8 +97,9 @@ def is_continuation(words: list[Word], next_word: Word, vocabulary: Vocabulary) 
 def remove_fillers(words: list[Word], vocabulary: Vocabulary) -> list[Word]:
     # A filler is replaced by its own spaces, so that the remaining words keep their indices.
     text = vocabulary.fillers.sub(lambda match: " " * match[0].count(" "), join_words(words))
+    text = text.replace("’", "'").replace("--", "—")
     kept_words: list[Word] = []
-    for word, remainder in zip(words, text.replace("’", "'").split(" "), strict=True):
+    for word, remainder in zip(words, text.split(" "), strict=True):
         if remainder.strip(",.?!…"):
             kept_words.append(replace(word, text=remainder))
         elif kept_words and remainder:

@@ -14,7 +14,9 @@ MAX_COMPLEMENT_WORDS = 14
 # Below the length of the title column, whatever capitalization adds.
 MAX_TITLE_CHARACTERS = 160
 # A comma ends the title, unless it separates the short items of a list.
-TITLE_END = re.compile(r"[;:?!…] | [-–—] |\.\.\.|, (?!(?:\S+ ){0,2}(?:\S+, |(?:and|or|e|ou|y|o) ))")
+TITLE_END = re.compile(
+    r"[;:?!…] | [-–] |—|\.\.\.|, (?!(?:\S+ ){0,2}(?:\S+, |(?:and|or|e|ou|y|o) ))"
+)
 
 
 def build_title(

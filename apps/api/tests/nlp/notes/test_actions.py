@@ -15,12 +15,22 @@ from tests.support.notes import FRIDAY, THURSDAY, TUESDAY, WEDNESDAY, create_not
         ("en", "I’ll send you the invite on Tuesday, no, Wednesday.", "Send the invite", WEDNESDAY),
         ("en", "The contract is ready. I'll sign it tomorrow.", "Sign the contract", TUESDAY),
         ("en", "I'll notarize the deed by Friday.", "Notarize the deed", FRIDAY),
+        ("en", "I've read it and will send comments tomorrow.", "Send comments", TUESDAY),
+        ("en", "I still have the report to finish by Friday.", "Finish the report", FRIDAY),
+        ("en", "I owe you the quote--I'll get it to you tomorrow.", "Send the quote", TUESDAY),
+        ("en", "You'll have the quote by Friday.", "Provide the quote", FRIDAY),
+        ("en", "I'll take the action to update the plan.", "Update the plan", None),
         ("pt", "Envio a proposta até sexta", "Enviar a proposta", FRIDAY),
         ("pt", "Eu te mando a lista amanhã, tá?", "Mandar a lista", TUESDAY),
         ("pt", "Enviar-lhe-ei a minuta na quinta-feira.", "Enviar a minuta", THURSDAY),
         ("pt", "O relatório está pronto. Vou enviá-lo amanhã.", "Enviar o relatório", TUESDAY),
         ("pt", "Amanhã ligo ao fornecedor.", "Ligar ao fornecedor", TUESDAY),
         ("pt", "Fico responsável pela ata.", "Assumir a ata", None),
+        ("pt", "Vou estar enviando o boleto até sexta.", "Enviar o boleto", FRIDAY),
+        ("pt", "Tenho o relatório para terminar até sexta.", "Terminar o relatório", FRIDAY),
+        ("pt", "Fico te devendo a tabela de preços.", "Mandar a tabela de preços", None),
+        ("es", "Te debo la lista de precios.", "Mandar la lista de precios", None),
+        ("es", "Tengo un informe que entregar el viernes.", "Entregar un informe", FRIDAY),
         ("es", "Yo me encargo de llamar al proveedor mañana", "Llamar al proveedor", TUESDAY),
         ("es", "La oferta está lista. Te la mando el viernes.", "Mandar la oferta", FRIDAY),
         ("es", "Haré el informe para el jueves.", "Hacer el informe", THURSDAY),
@@ -41,6 +51,13 @@ def test_commitment_becomes_a_step_of_its_speaker(
     ("language", "text", "expected_title", "expected_name"),
     [
         ("en", "Tom will schedule the audit.", "Schedule the audit", "Tom"),
+        ("en", "My assistant, Nora, will schedule the audit.", "Schedule the audit", "Nora"),
+        ("en", "Sam said he'd renew the domain.", "Renew the domain", "Sam"),
+        ("en", "Action item for Maria: update the rota.", "Update the rota", "Maria"),
+        ("pt", "O Pedro disse que ia renovar o domínio.", "Renovar o domínio", "Pedro"),
+        ("pt", "Ação para a Maria: atualizar a escala.", "Atualizar a escala", "Maria"),
+        ("es", "Mi asistente, Nora, va a agendar la visita.", "Agendar la visita", "Nora"),
+        ("es", "Tarea para María: actualizar los turnos.", "Actualizar los turnos", "María"),
         ("en", "Would you mind booking the room, Priya?", "Book the room", "Priya"),
         ("en", "maria can you check the lease", "Check the lease", "maria"),
         ("en", "Elena, I need the budget by Friday.", "Provide the budget", "Elena"),
@@ -92,6 +109,8 @@ def test_request_or_assignment_keeps_the_name(language, text, expected_title, ex
         ("en", "The printer will print the labels. The API will send a webhook."),
         ("en", "I'm going to Lisbon tomorrow. You should visit Porto."),
         ("en", "What about shipping costs?"),
+        ("en", "I owe you an apology. I'm going to get fired."),
+        ("en", "I think the price is high and will drop."),
         ("pt", "O contrato não precisa de ser renovado. A ata já deve estar assinada."),
         ("pt", "Vou buscar um café. Devias visitar Lisboa. Já enviei a fatura."),
         ("pt", "Não vou ligar ao fornecedor."),
@@ -106,7 +125,7 @@ def test_request_or_assignment_keeps_the_name(language, text, expected_title, ex
         ("es", "No voy a renovar la licencia."),
         ("es", "Si firman, voy a emitir la factura."),
         ("es", "Me llamo Raúl. Os mando un abrazo."),
-        ("es", "Voy a compartir la pantalla."),
+        ("es", "¿Me pueden escuchar bien? Voy a compartir la pantalla."),
     ],
 )
 def test_statement_without_future_work_gives_no_step(language, text):
@@ -240,3 +259,20 @@ def test_long_title_is_cut_between_phrases():
     assert list_titles(notes) == [
         "Prepare a comparison of the three hosting offers for the steering committee"
     ]
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title"),
+    [
+        ("en", "The deck has to be ready by Friday.", "Get the deck ready"),
+        ("en", "It's important that we sign the lease by Friday.", "Sign the lease"),
+        ("pt", "A proposta tem que estar pronta até sexta.", "Deixar a proposta pronta"),
+        ("pt", "É importante que a gente assine o contrato até sexta.", "Assinar o contrato"),
+        ("es", "La oferta tiene que estar lista para el viernes.", "Tener la oferta lista"),
+        ("es", "Es importante que firmemos el contrato el viernes.", "Firmar el contrato"),
+    ],
+)
+def test_dated_requirement_is_a_step(language, text, expected_title):
+    [step] = create_notes(text, language=language).steps
+
+    assert (step.title, step.due_date) == (expected_title, FRIDAY)

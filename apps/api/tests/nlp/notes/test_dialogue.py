@@ -78,3 +78,33 @@ def test_acceptance_of_another_topic_does_not_reassign_a_commitment():
     )
 
     assert [step.assignee_speaker for step in notes.steps] == ["Ana"]
+
+
+@pytest.mark.parametrize(
+    ("language", "question", "reply", "expected_verb"),
+    [
+        ("en", "Is the limit per user?", "I don't know. I'll look into that.", "Look into"),
+        ("pt", "O limite é por usuário?", "Não sei. Vou verificar.", "Verificar"),
+        ("es", "¿El límite es por usuario?", "No lo sé. Lo voy a averiguar.", "Averiguar"),
+    ],
+)
+def test_promise_of_an_answer_has_the_question_in_its_title(
+    language, question, reply, expected_verb
+):
+    [step] = create_notes(("1", question), ("2", reply), language=language).steps
+
+    assert step.title == f"{expected_verb}: {question}"
+
+
+@pytest.mark.parametrize(
+    ("language", "text", "expected_title"),
+    [
+        ("en", "I'll check with legal and I'll confirm by Thursday.", "Check with legal"),
+        ("pt", "Vou alinhar com o gestor e aviso vocês na quinta.", "Alinhar com o gestor"),
+        ("es", "Lo consulto con mi jefe y les aviso el jueves.", "Consultar con mi jefe"),
+    ],
+)
+def test_date_of_a_promised_reply_is_the_due_date_of_the_work(language, text, expected_title):
+    [step] = create_notes(text, language=language).steps
+
+    assert (step.title, step.due_date) == (expected_title, THURSDAY)

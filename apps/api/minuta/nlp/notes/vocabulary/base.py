@@ -122,6 +122,8 @@ class Vocabulary:
     agenda_phrases: re.Pattern[str]
     # Matches a whole title that names no work of its own: "do it".
     placeholder_titles: re.Pattern[str]
+    # Matches a whole title that promises an answer, and captures its "verb": "look into that".
+    inquiry_titles: re.Pattern[str]
     # Matches a verb whose object is omitted, or a verb and the pronoun that is its object.
     missing_objects: re.Pattern[str]
 

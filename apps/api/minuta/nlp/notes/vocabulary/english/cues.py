@@ -11,16 +11,21 @@ from minuta.nlp.notes.vocabulary.patterns import (
     join_alternatives,
 )
 
+DELIVERABLE = join_alternatives("""
+    agenda|agreement|budget|contract|deck|document|draft|estimate|figure|file|forecast|invite
+    invoice|link|list|minutes|notes|numbers|order|plan|presentation|proposal|quote|report|slide
+    checklist|nda|results|roadmap|sow|specification|(?:spread)?sheet|summary|timeline
+""")
 ADVERB = join_alternatives(rf"""
     actually|again|all|also|basically|both|certainly|definitely|each|first|just|kindly|maybe|now
     perhaps|personally|please|possibly|probably|quickly|really|still|then|together|{DATE_MASK}+
     at least|either|further|greatly|however|mainly|obviously|of course|simply|very much
-    (?:kind|sort) of|i (?:think|guess)
+    (?:kind|sort) of|i (?:think|guess)|once again|therefore|eventually|gladly|jointly
 """)
-AUXILIARY = join_alternatives("""
+AUXILIARY = join_alternatives(r"""
     be able to|be sure to|get to|go ahead and|go (?:away |off )?and|have to|make sure (?:to|i|you)
     need to|remember to|try (?:to|and)|do is(?: to)?|feel free to|plan to|come(?: and)?(?! up)
-    see if (?:i|we|you) can|continue to
+    see if (?:i|we|you) can|continue to|aim to|take (?:an|the) action to|see (?:\w+ ){1,4}and
     take (?:a (?:moment|minute)|a few minutes|(?:some |the )?time) to
 """)
 ADVERBS = rf"(?: {ADVERB}){{0,3}}"
@@ -39,9 +44,10 @@ WILL = rf"{ADVERBS}(?:'ll| will| shall|{BE} (?:going to|gonna|planning to)| (?:p
 MUST = (
     rf"{ADVERBS}(?: needs? to| ha(?:ve|s) to|(?:'ve| have)? got(?: to|ta)| must|{BE} supposed to)"
 )
+PROMISED = r"(?:(?: has)? (?:agreed|offered|promised) to| said(?: that)? s?he(?:'d| would))"
 IN_CHARGE = rf"(?:{BE}|{WILL} be) (?:in charge of|responsible for)"
 PROGRESSIVE = rf"{GAP}(?:be|start|keep|continue|take care of|handle){GAP}"
-YOU = r"you(?: two| guys| all)?"
+YOU = r"you(?: two| guys| folks| all)?"
 # "you, Rui, will" and "you as the host will"
 YOU_AS_SUBJECT = rf"{YOU}(?:,? (?:as (?:\w+ ){{0,3}}\w+|(?:and )?{CAPITALIZED_WORD}),?){{0,2}}"
 WE = r"(?:we|someone|somebody|everyone|everybody|\w+ of us)"
@@ -50,27 +56,33 @@ ROLE = join_alternatives(r"""
     (?!browser|computer|printer|scanner|sensor|server|user)\w+(?:er|or|ist|ant|yst)s?
     c[efot]o|pm|vp|agency|bank|client|department|expert|person|team
 """)
-THIRD_PARTY = rf"(?<!think )(?:he|she|(?:the|our|their) (?:\w+ ){{0,2}}(?:{ROLE}))"
+THIRD_PARTY = rf"(?<!think )(?:he|she|(?:the|my|our|their) (?:\w+ ){{0,2}}(?:{ROLE}))"
 NAMED_PERSON = (
-    rf"(?:{CLAUSE_START}|(?:and|so|then|that|think|also|but|okay|next \w+) )(?!the ){NAME}"
+    rf"(?:{CLAUSE_START}|(?:and|so|then|that(?:'s)?|think|also|but|okay|next \w+) )(?!the ){NAME}"
 )
-SUBJECT = rf"(?:{THIRD_PARTY}|{NAMED_PERSON})(?: {CAPITALIZED_WORD})?"
+# The comma ends an apposition: "my assistant, Rui, will".
+SUBJECT = rf"(?:{THIRD_PARTY}|{NAMED_PERSON})(?: {CAPITALIZED_WORD})?,?"
 # A noun phrase with a determiner, or a plural without one.
 PASSIVE_SUBJECT = r"(?P<object>(?:the|an?|our|your)(?: (?!never)[\w-]+){1,3}?|(?:\w+ )??\w{4,}s)"
 PASSIVE = rf"(?:{START}|(?:and|so|but|think) ){PASSIVE_SUBJECT}"
-WOULD_BE_GOOD = "(?:would|might|may) be (?:good|great|useful|helpful|best|ideal|a good idea)"
-APPOINTMENT = r"(?=an? (?:[\w-]+ ){0,2}(?:call|meeting|demo|chat|interview|visit)\b)"
+BEFORE_DELIVERABLE = rf"(?=(?:the|an?|my|our) (?:\w+ )?{DELIVERABLE}s?\b)"
+GOOD = "(?:best|good|great|helpful|ideal|useful|wise|worthwhile|a good idea)"
+WOULD_BE_GOOD = f"(?:would|might|may) be {GOOD}"
+APPOINTMENT = (
+    r"(?=(?:an? (?:[\w-]+ ){0,2})?(?:call|meeting|demo|chat|interview|visit|lunch|dinner)\b)"
+)
 
 COMMITMENT = join_alternatives(rf"""
     i{WILL}
     i (?:promise|agree|commit) to
+    i(?:'m|'ve)? (?!think|believe|guess|hope|know|hear|feel)[^,;]{{1,80}}?,? (?:and|but) will
     (?:remind me|my (?:action|task|job) is) to
 """)
 OFFER = join_alternatives(rf"""
     i{MUST}
     i{ADVERBS} (?:can|should)|i'd better|(?:shall|should|can) i(?! get| have)|let me|mind if i
     i(?:{BE}|(?:'d| would|{WILL}) be) (?:very )?(?:happy|glad|available) to
-    (?:want|like|need) me to
+    (?:wants?|like|needs?) me to
 """)
 REQUEST = join_alternatives(rf"""
     would {YOU} (?:please|be (?:able|willing|so kind as) to)|are you able to|please|pls
@@ -78,9 +90,9 @@ REQUEST = join_alternatives(rf"""
     if {YOU} (?:can|could|would)(?! like)
     (?:like|want|need|ask|asking|invite|encourage|urge|remind) (?:{YOU}|everyone|everybody) to
     (?:ask|asks|asked|request|suggest) that {YOU}
-    who (?:can|wants to)|(?:don't|do not) forget to
-    (?:possible|good|great|useful|like|love) for {YOU} to
-    (?:any chance|any way|do you think|hope|hoping)(?: that)? {YOU} (?:can|could|will)
+    who (?:can|wants to)|(?:don't|do not) forget to|a reminder to
+    (?:{GOOD}|like|love|possible) for (?:both of )?{YOU} to
+    (?:any chance|any way|do you think|hope|hoping)(?: that)? {YOU} (?:can|could|will|would)
     {START}(?:remember to|be sure to|make sure (?:to|you))|(?:maybe|perhaps) {YOU} (?:can|could)
 """)
 DELEGATION = join_alternatives(rf"""
@@ -95,14 +107,15 @@ AVAILABLE = (
 PROPOSAL = join_alternatives(rf"""
     let'?s|let us|why don't we|(?:can|could|shall|should) we
     (?:when )?(?:do {YOU} want|would {YOU} like|(?:are |do |would )?{AVAILABLE}) to
-    (?:would it be|is it) possible to|^want to|you want to{IN_QUESTION}
+    (?:(?:would it be|is it) |^)possible to|^want to|you want to{IN_QUESTION}
 """)
 SUGGESTION = join_alternatives(rf"""
     (?:{WE}|{YOU}){ADVERBS} (?:should|can|could|ought to)
     (?:{WE}|{YOU}) (?:may|might) (?:want|need) to|feel free to|(?:don't|do not) hesitate to
-    {WOULD_BE_GOOD} (?:to|if we(?: can| could)?)
-    (?:suggest|propose|recommend)(?: that)? (?:we|you)
+    {WOULD_BE_GOOD} (?:(?:for us )?to|if we(?: can| could)?)
+    (?:suggest|propos|recommend)(?:e|ed)?(?: that)? (?:we|you)
     (?:suggestion|recommendation) (?:is|would be) to
+    it{BE} (?:very )?(?:best|critical|essential|imperative|important) (?:to|that (?:we|you))
 """)
 WOULD_LIKE = rf"(?:'d| would){ADVERBS} (?:like|love|appreciate)"
 WISH = rf"(?:i|we|and){ADVERBS}(?:{WOULD_LIKE}(?: the opportunity)?| want| just wanted) to"
@@ -116,6 +129,25 @@ CUES = [
     Cue(ActionKind.COMMITMENT, VerbForm.INFINITIVE, COMMITMENT + GAP),
     Cue(ActionKind.COMMITMENT, VerbForm.GERUND, rf"i{WILL}{PROGRESSIVE}"),
     Cue(ActionKind.COMMITMENT, VerbForm.GERUND, rf"i{BE} ", needs_future_date=True),
+    Cue(
+        ActionKind.COMMITMENT,
+        VerbForm.INFINITIVE,
+        rf"i{ADVERBS} owe you {BEFORE_DELIVERABLE}",
+        implied_verb="send",
+    ),
+    Cue(
+        ActionKind.COMMITMENT,
+        VerbForm.INFINITIVE,
+        rf"(?:i|you){WILL} have {BEFORE_DELIVERABLE}",
+        needs_future_date=True,
+        implied_verb="provide",
+    ),
+    Cue(
+        ActionKind.OFFER,
+        VerbForm.INFINITIVE,
+        rf"i{ADVERBS}(?: have|'ve got) {BEFORE_DELIVERABLE}{PASSIVE_SUBJECT} to ",
+        needs_listed_verb=True,
+    ),
     Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),
     Cue(ActionKind.REQUEST, VerbForm.INFINITIVE, REQUEST + GAP),
     Cue(
@@ -144,6 +176,12 @@ CUES = [
         rf"(?:i|we){ADVERBS} need to know ",
         implied_verb="find out",
     ),
+    Cue(
+        ActionKind.OBLIGATION,
+        VerbForm.INFINITIVE,
+        rf"{PASSIVE}{MUST}{GAP}be(?= ready) ",
+        implied_verb="get",
+    ),
     Cue(ActionKind.PLAN, VerbForm.INFINITIVE, PLAN + GAP),
     Cue(ActionKind.PLAN, VerbForm.GERUND, rf"we{WILL}{PROGRESSIVE}"),
     Cue(ActionKind.PLAN, VerbForm.GERUND, rf"we{BE} ", needs_future_date=True),
@@ -157,7 +195,7 @@ CUES = [
     Cue(
         ActionKind.ASSIGNMENT,
         VerbForm.INFINITIVE,
-        rf"{SUBJECT}(?:{WILL}|{MUST}|(?: has)? agreed to| should){GAP}",
+        rf"{SUBJECT}(?:{WILL}|{MUST}|{PROMISED}| should){GAP}",
         needs_listed_verb=True,
     ),
     Cue(
@@ -167,11 +205,17 @@ CUES = [
         rf"(?:{THIRD_PARTY}|{NAME}) to{GAP}",
         needs_listed_verb=True,
     ),
+    Cue(
+        ActionKind.ASSIGNMENT,
+        VerbForm.INFINITIVE,
+        rf"(?:action(?: item| point)?|task|to-?do) for {NAME}(?:[:,]| is to) ",
+        needs_listed_verb=True,
+    ),
     Cue(ActionKind.ASSIGNMENT, VerbForm.GERUND, rf"{SUBJECT}(?:{WILL}{PROGRESSIVE}|{IN_CHARGE} )"),
     Cue(
         ActionKind.REQUEST,
         VerbForm.INFINITIVE,
-        "(?:i|we) need (?=the )",
+        "(?:i|we) need (?=the |an answer|a decision)",
         needs_future_date=True,
         implied_verb="provide",
     ),
@@ -183,9 +227,15 @@ CUES = [
         implied_verb="provide",
     ),
     Cue(
+        ActionKind.REQUEST,
+        VerbForm.INFINITIVE,
+        r"(?:i|we) (?:need|want) (?=(?:it|this|that|these) (?:done|\w+ed)\b)",
+        implied_verb="get",
+    ),
+    Cue(
         ActionKind.PROPOSAL,
         VerbForm.INFINITIVE,
-        rf"(?:{AVAILABLE} for|(?:how|what) about) {APPOINTMENT}",
+        rf"(?:{AVAILABLE} for|(?:how|what) about|i (?:suggest|propose)) {APPOINTMENT}",
         implied_verb="schedule",
     ),
     Cue(
@@ -217,7 +267,19 @@ CUES = [
         rf"{NAMED_PERSON} (?:can|could){GAP}",
         needs_task_verb=True,
     ),
+    Cue(
+        ActionKind.SUGGESTION,
+        VerbForm.INFINITIVE,
+        rf"(?:i|we) (?:may|might){GAP}",
+        needs_task_verb=True,
+    ),
     Cue(ActionKind.SUGGESTION, VerbForm.GERUND, "(?:suggest|propose|recommend) "),
     Cue(ActionKind.WISH, VerbForm.INFINITIVE, WISH + GAP, needs_listed_verb=True),
     Cue(ActionKind.INSTRUCTION, VerbForm.IMPERATIVE, START + BEFORE_OBJECT, needs_listed_verb=True),
+    Cue(
+        ActionKind.INSTRUCTION,
+        VerbForm.IMPERATIVE,
+        f"(?:so|but) {BEFORE_OBJECT}",
+        needs_task_verb=True,
+    ),
 ]

@@ -1,7 +1,7 @@
 """English phrases. base.Vocabulary describes each field."""
 
 from minuta.nlp.notes.vocabulary.base import Vocabulary
-from minuta.nlp.notes.vocabulary.english.cues import CUES
+from minuta.nlp.notes.vocabulary.english.cues import CUES, DELIVERABLE
 from minuta.nlp.notes.vocabulary.english.verbs import VERBS
 from minuta.nlp.notes.vocabulary.patterns import (
     CAPITALIZED_WORD,
@@ -34,15 +34,11 @@ STOP_WORDS = CONNECTIVES | split_words("""
     whether while who why will won't would wouldn't yeah yep yes yet you you'd you'll you're you've
     yourself
 """)
-DELIVERABLE = join_alternatives("""
-    agenda|agreement|budget|contract|deck|document|draft|estimate|figure|file|forecast|invite
-    invoice|link|list|minutes|notes|numbers|order|plan|presentation|proposal|quote|report|slide
-    specification|spreadsheet
-""")
 NEGATED_AUXILIARY = r"\w+n't(?! worry| forget| hesitate)"
 # After "if", these words do not make a statement hypothetical.
 POLITE_CONDITION = join_alternatives("""
-    (?:you|i|we) (?:can|could|want|like|don't mind)|possible|that's|it's ok|not|so
+    (?:you|i|we) (?:can|could|want|like|don't mind)|you (?:get|have) a (?:chance|minute|moment)
+    possible|it works for you|that's|it's ok|not|so
 """)
 
 ENGLISH = Vocabulary(
@@ -59,7 +55,7 @@ ENGLISH = Vocabulary(
         actually|all right|alright|also|and|anyway|as well|basically|but|cool|hey|great(?=,)|i guess
         i mean|i think|just|'?kay|like|maybe|now|of course|oh|ok|okay|or something|or whatever
         perfect(?=,)|good(?=,)|please|right|so|sure|thanks|then|though|too|well|yeah|yep|yes
-        you know|for me|for us|as soon as possible|asap|(?<=, )no$|later|soon|first thing
+        (?<!let )you know|for me|for us|as soon as possible|asap|(?<=, )no$|later|soon|first thing
         at the latest
     """),
     cue_blockers=compile_phrases(rf"""
@@ -70,7 +66,7 @@ ENGLISH = Vocabulary(
         (?:maybe|perhaps|hopefully|hope)$
     """),
     leading_conditions=compile_phrases("""
-        (?:^|(?<=, )|(?<=and )|(?<=so ))if [^,]{1,100}?(?=,| please| let (?:me|us) know)
+        (?:^|(?<=[,:;-] )|(?<=and |but )|(?<=so ))if [^,]{1,100}?(?=,| please| let (?:me|us) know)
     """),
     clause_boundaries=compile_phrases(r"""
         because|'?cause|but|so(?! far)|since|although|which|unless|otherwise|as soon as|and then
@@ -94,6 +90,7 @@ ENGLISH = Vocabulary(
             compile_phrases(r"^(send|e-?mail|forward) (?:me|you|us)(?: all| over)? (the|an?|my)"),
             r"\1 \2",
         ),
+        (compile_phrases(r"^get (?!back )(.+?)(?: over| across)? to you"), r"send \1"),
     ],
     task_phrases=compile_phrases(r"""
         ^(?:look into|look over|(?:have|take) a(?:nother)? (?:\w+ )?look|find out|figure out)
@@ -106,6 +103,7 @@ ENGLISH = Vocabulary(
         ^(?:have|get) (?:\w+ ){1,3}(?:\w{2,}ed|done|ready|sent)
         ^(?:get (?:back to|with)|get in touch|get together|put together|pull together|take care of)
         ^(?:let (?:\w+ ){1,2}know|give \w+ a (?:call|ring)|keep \w+ (?:posted|informed|updated))
+        ^(?:drop|shoot) \w+ an? (?:e-?mail|line|message|note|text)
         ^(?:(?:talk|speak|chat|sit down) (?:to|with)|make sure|think about|(?:focus|concentrate) on)
     """),
     non_task_phrases=compile_phrases(r"""
@@ -123,15 +121,19 @@ ENGLISH = Vocabulary(
         ^(?:(?:walk|take|talk|run) (?:you|us|me) through|(?:tell|show) (?:you|us|me)|explain)
         ^(?:talk about|hand (?:it )?over|give (?:me|us) (?:a|one) (?:sec|second|minute|moment))
         ^(?:ask (?:you )?(?:a question|something)|take care$|look forward|catch you)
-        ^(?:talk to you$|play|watch)|the floor$|your help$|if you need (?:\w+ )?help
-        any (?:other |further )?questions|^keep(?! \w+ (?:posted|informed|updated))|my regards
-        my (?:kids?|son|daughter|wife|husband|mum|mom|dad|parents|family|dog)|the (?:beach|gym)
+        ^(?:talk to you$|play|watch|get \w+ed$)|the floor$|your help$|if you need (?:\w+ )?help
+        any (?:other |further )?questions|^keep(?! track| \w+ (?:posted|informed|updated))
+        my regards|my (?:kids?|son|daughter|wife|husband|mum|mom|dad|parents|family|dog)
+        the (?:beach|gym)
     """),
     agenda_phrases=compile_phrases("""
         (?:discuss|go (?:over|through)|present|cover|review|(?:have|take) a look)(?!.* with )
     """),
     placeholder_titles=compile_phrases("""
         (?:do|handle|take|take care of|sort|get|try|own)(?: it| that| this| so)?(?: one| done| out)?
+    """),
+    inquiry_titles=compile_phrases("""
+        (?P<verb>look into|find out|check|double-check|investigate)(?: on)?(?: it| that| this)?
     """),
     missing_objects=compile_phrases(r"^[\w-]+ (?:it|(?:them|that|those)(?=$| to| over| with))"),
     deliverables=compile_phrases(rf"(?:the|an?|my|your|our|their) (?:\w+ )?{DELIVERABLE}s?"),

@@ -13,7 +13,7 @@ from minuta.nlp.notes.vocabulary.patterns import (
 DELIVERABLE = join_alternatives("""
     acordo|agenda|apresentação|arquivo|ata|boleto|contrato|convite|cotação|cronograma|documento
     encomenda|estimativa|fatura|ficheiro|link|lista|minuta|nota fiscal|número|orçamento|pauta
-    pedido|planilha|plano|proposta|rascunho|relatório|slide
+    pedido|planilha|plano|proposta|rascunho|relatório|resumo|slide|tabela
 """)
 ADVERB = join_alternatives(rf"""
     ainda|aí|depois|então|já|lá|logo|mesm[oa]|primeiro|só|também|por favor|{DATE_MASK}+
@@ -34,14 +34,16 @@ BEFORE_DELIVERABLE = rf"(?=\w+ d?[oa]s? {DELIVERABLE})"
 
 YOU = r"(?:vocês?|tu|cê|o senhor|a senhora)"
 ROLE = r"\w+(?:dor|dora|ista|eir[oa])|cliente|equip[ae]|time|jurídico|advogad[oa]|gerente|banco"
-SUBJECT = (
-    rf"(?:el[ae]|(?<!acho que )[oa] (?:{ROLE})|(?:{START}|(?:e|que) )(?:[oa] )?{NAME}){ADVERBS}"
-)
+# The comma ends an apposition: "a minha assistente, Inês, vai".
+NAMED_PERSON = rf"(?:{START}|(?:e|que) )(?:[oa] )?{NAME},?"
+SUBJECT = rf"(?:el[ae]|(?<!acho que )[oa] (?:{ROLE})|{NAMED_PERSON}){ADVERBS}"
 CAN = r"podem?|poderiam?|podiam?|conseguem?"
+MUST = r"(?:t[eê]m (?:de|que)|precisam?(?: de)?)"
 IN_CHARGE = r"(?:de|encarregad[oa] de|encarregue de|responsável por)"
 PASSIVE = (
     rf"(?:{START}|(?:e|mas|que) )(?P<object>[oa]s?(?: (?!não |nunca |já )[\w-]+){{1,4}}?){ADVERBS}"
 )
+IS_IMPORTANT = "é (?:muito )?(?:essencial|fundamental|importante|melhor)"
 APPOINTMENT = r"(?=uma (?:\w+ )?(?:chamada|call|reunião|demonstração|conversa|entrevista|visita)\b)"
 AVAILABLE = r"(?:(?:tens|t[eê]m) (?:tempo|disponibilidade)|est(?:ás?|ão) (?:disponíve|livre)\w*)"
 
@@ -64,22 +66,37 @@ OBLIGATION = join_alternatives(rf"""
     falta(?! decidir| definir)
     (?:a gente|alguém){ADVERBS} (?:precisa(?: de)?|tem (?:de|que))
 """)
-PLAN = rf"(?:vamos|iremos|a gente{ADVERBS} vai|fic[aá]mos de|decidimos|combin[aá]mos(?: de)?)"
+PLAN = rf"(?:vamos|bora|iremos|a gente{ADVERBS} vai|fic[aá]mos de|decidimos|combin[aá]mos(?: de)?)"
 PROPOSAL = rf"(?:que tal|(?:podemos|(?:é|seria) possível|{AVAILABLE} para){IN_QUESTION})"
 SUGGESTION = join_alternatives(rf"""
     podemos|podíamos|poderíamos|devemos|devíamos|deveríamos|devias|convém|(?:era|seria) bom
-    (?:a gente|{YOU}) (?:pode|podia|deve|devia|deveria)|sugiro|proponho
+    (?:a gente|{YOU}) (?:pode|podia|deve|devia|deveria)|sugiro|proponho|{IS_IMPORTANT}
 """)
 WISH = "(?:quero|queria|gostaria de|gostava de)"
 ASSIGNMENT = join_alternatives(rf"""
     vai|vão|irá|irão|tem (?:de|que)|precisa(?: de)?|(?:fica|ficou) {IN_CHARGE}
-    (?:se encarrega|encarrega-se|trata|cuida) de
+    (?:se encarrega|encarrega-se|trata|cuida) de|(?:disse|falou) que (?:ia|iria|vai)|prometeu
 """)
 
 CUES = [
     Cue(ActionKind.COMMITMENT, VerbForm.INFINITIVE, COMMITMENT + GAP),
     Cue(ActionKind.COMMITMENT, VerbForm.FIRST_PERSON, rf"(?:eu|te|lhes?){GAP}"),
     Cue(ActionKind.COMMITMENT, VerbForm.FIRST_PERSON, rf"{START}(?:{BEFORE_OBJECT}|(?=\w+rei\b))"),
+    Cue(ActionKind.COMMITMENT, VerbForm.FIRST_PERSON, r"e (?=\w+ vocês?\b)"),
+    Cue(ActionKind.COMMITMENT, VerbForm.GERUND, rf"vou estar{GAP}"),
+    Cue(ActionKind.COMMITMENT, VerbForm.GERUND, rf"(?:estou|tô){GAP}", needs_future_date=True),
+    Cue(
+        ActionKind.COMMITMENT,
+        VerbForm.INFINITIVE,
+        rf"fico{GAP}devendo (?=[oa]s? {DELIVERABLE})",
+        implied_verb="mandar",
+    ),
+    Cue(
+        ActionKind.OFFER,
+        VerbForm.INFINITIVE,
+        rf"tenho (?P<object>(?:[oa]s?|uma?) {DELIVERABLE}s?(?: \w+){{0,2}}) (?:pa?ra|por) ",
+        needs_listed_verb=True,
+    ),
     Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),
     Cue(ActionKind.REQUEST, VerbForm.INFINITIVE, REQUEST + GAP),
     Cue(ActionKind.DELEGATION, VerbForm.INFINITIVE, DELEGATION + GAP),
@@ -100,13 +117,19 @@ CUES = [
     Cue(
         ActionKind.OBLIGATION,
         VerbForm.PARTICIPLE,
-        rf"{PASSIVE} (?:(?:t[eê]m (?:de|que)|precisam?(?: de)?) (?:ser|estar|ficar)|devem? ser) ",
+        rf"{PASSIVE} (?:{MUST} (?:ser|estar|ficar)|devem? ser) ",
     ),
     Cue(
         ActionKind.OBLIGATION,
         VerbForm.INFINITIVE,
         "precis(?:o|amos)(?: de)? saber ",
         implied_verb="apurar",
+    ),
+    Cue(
+        ActionKind.OBLIGATION,
+        VerbForm.INFINITIVE,
+        rf"{PASSIVE} {MUST} (?:estar|ficar) (?=pront[oa])",
+        implied_verb="deixar",
     ),
     Cue(ActionKind.PROPOSAL, VerbForm.INFINITIVE, PROPOSAL + GAP),
     Cue(
@@ -137,6 +160,11 @@ CUES = [
         rf"(?:{START}|e )[oa] {NAME}{GAP}{BEFORE_DELIVERABLE}",
     ),
     Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, rf"{SUBJECT}{GAP}(?=\w+r(?:á|ão)\b)"),
+    Cue(
+        ActionKind.ASSIGNMENT,
+        VerbForm.INFINITIVE,
+        rf"(?:ação|tarefa|pendência) (?:para(?: [oa])?|pr[oa]|d[oa]) {NAME}(?:[:,]| é) ",
+    ),
     # These cues end inside a contraction ("do", "pela"), whose article starts the object.
     Cue(
         ActionKind.REQUEST,
@@ -170,6 +198,11 @@ CUES = [
         implied_verb="assumir",
     ),
     Cue(ActionKind.SUGGESTION, VerbForm.INFINITIVE, SUGGESTION + GAP, needs_listed_verb=True),
+    Cue(
+        ActionKind.SUGGESTION,
+        VerbForm.SUBJUNCTIVE,
+        rf"{IS_IMPORTANT} que(?: a gente| nós| {YOU})?{GAP}",
+    ),
     Cue(ActionKind.WISH, VerbForm.INFINITIVE, WISH + GAP, needs_listed_verb=True),
     Cue(ActionKind.INSTRUCTION, VerbForm.IMPERATIVE, rf"{START}(?:(?:me|nos) |{BEFORE_OBJECT})"),
     Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, SUBJECT + GAP, needs_future_date=True),

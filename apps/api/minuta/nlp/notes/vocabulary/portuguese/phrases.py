@@ -66,7 +66,7 @@ PORTUGUESE = Vocabulary(
         sempre|normalmente|geralmente|às vezes|tod[oa]s [oa]s (?:dias|semanas|meses|anos)
         tod[oa] (?:dia|semana|mês|ano)|há \w+ (?:anos|meses)|agora|aqui|rapidinho|um dia|no chat
         pergunto-me|me pergunto|daqui a pouco|de vez em quando|fazer (?:a )?minha apresentação
-        dev(?:er)?ias? visitar
+        dev(?:er)?ias? visitar|vou te (?:falar|contar)$
     """),
     title_rewrites=[
         # A subject can follow its verb: "envio eu a proposta".
@@ -93,6 +93,9 @@ PORTUGUESE = Vocabulary(
         "(?:discutir|ver(?! com| se)|rever|revisar|analisar|olhar|apresentar|abordar)(?!.* com )"
     ),
     placeholder_titles=compile_phrases("(?:fazer|tratar|cuidar|ver|resolver)(?: d?is[st]o)?"),
+    inquiry_titles=compile_phrases("""
+        (?P<verb>apurar|averiguar|checar|conferir|confirmar|investigar|verificar)(?: is[st]o)?
+    """),
     missing_objects=compile_phrases(r"^\w+(?: is[st]o| el[ae]s?|(?=$| (?:para|pr[oa]|ao|à|por) ))"),
     deliverables=compile_phrases(rf"(?:[oa]s?|uma?) {DELIVERABLE}s?"),
     parties=compile_phrases(f"""

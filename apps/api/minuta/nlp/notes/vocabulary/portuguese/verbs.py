@@ -85,13 +85,14 @@ def conjugate_verb(infinitive: str) -> Conjugation:
     else:
         subjunctive = replace_ending(first, {"o": "a"})
     return {
+        VerbForm.GERUND: [f"{infinitive[:-1]}ndo"],
         VerbForm.PARTICIPLE: inflect_participle(replace_ending(infinitive, PARTICIPLE_ENDINGS)),
         VerbForm.FIRST_PERSON: [first, f"{future_stem}ei"],
         VerbForm.SECOND_PERSON: [f"{present_stem}s", f"{future_stem}ás"],
         VerbForm.THIRD_PERSON: [third, f"{present_stem}m", f"{future_stem}á", f"{future_stem}ão"],
         VerbForm.PLURAL_PRESENT: [f"{infinitive[:-1]}mos"],
         VerbForm.PLURAL_FUTURE: [f"{future_stem}emos"],
-        VerbForm.SUBJUNCTIVE: [subjunctive, f"{subjunctive}s", f"{subjunctive}m"],
+        VerbForm.SUBJUNCTIVE: [subjunctive + ending for ending in ("", "s", "mos", "m")],
         VerbForm.IMPERATIVE: [third, subjunctive, f"{subjunctive}m"],
     }
 

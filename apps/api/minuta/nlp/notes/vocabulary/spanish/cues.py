@@ -13,10 +13,10 @@ from minuta.nlp.notes.vocabulary.patterns import (
 DELIVERABLE = join_alternatives("""
     acta|acuerdo|agenda|archivo|borrador|cifra|contrato|cotización|cronograma|diapositiva|documento
     enlace|estimación|factura|informe|invitación|lista|minuta|número|oferta|pedido|plan|planilla
-    presentación|presupuesto|propuesta|reporte
+    presentación|presupuesto|propuesta|reporte|resumen|tabla
 """)
 ADVERB = join_alternatives(rf"""
-    además|después|entonces|luego|mism[oa]|primero|también|todavía|ya|por favor|{DATE_MASK}+
+    además|ahorita|después|entonces|luego|mism[oa]|primero|también|todavía|ya|por favor|{DATE_MASK}+
 """)
 CLITIC = r"(?:me|te|se|nos|os|l[oae]s?)"
 AUXILIARY = join_alternatives("""
@@ -25,23 +25,25 @@ AUXILIARY = join_alternatives("""
 ADVERBS = rf"(?: {ADVERB}){{0,3}}"
 # The words that may separate a cue from its verb.
 GAP = rf"(?:,? (?:{ADVERB}|{CLITIC}|{AUXILIARY})){{0,4}},? "
-START = rf"{CLAUSE_START}(?:(?:y|pero|pues|sí|vale|{ADVERB}) ){{0,3}}"
+START = rf"(?:{CLAUSE_START}|así que )(?:(?:y|pero|pues|sí|vale|{ADVERB}) ){{0,3}}"
 # Many conjugated verbs are also nouns ("envío", "firma"), so an object has to follow.
 BEFORE_OBJECT = rf"(?=\w+ (?:{DATE_MASK}|(?:el|l[oa]s|la|una?|al?|con|eso|si|yo|tú)\b))"
 ARTICLE = "(?:el|la|l[oa]s)"
 BEFORE_DELIVERABLE = rf"(?=\w+ {ARTICLE} {DELIVERABLE})"
 
 ROLE = r"\w+(?:dor|dora|ista)|cliente|equipo|abogad[oa]|gerente|banco|agencia"
-NAMED_PERSON = rf"(?:{START}|(?:y|que) ){NAME}"
+# The comma ends an apposition: "mi asistente, Inés, va a".
+NAMED_PERSON = rf"(?:{START}|(?:y|que) ){NAME},?"
 SUBJECT = rf"(?:él|ella|(?<!creo que )(?:el|la) (?:{ROLE})|{NAMED_PERSON}){ADVERBS}"
 PASSIVE = (
     rf"(?:{START}|(?:y|pero|que) )(?P<object>{ARTICLE}(?: (?!no |nunca )[\w-]+){{1,4}}?){ADVERBS}"
 )
+IS_IMPORTANT = "es (?:muy )?(?:esencial|fundamental|importante|mejor)"
 APPOINTMENT = r"(?=una (?:\w+ )?(?:llamada|videollamada|reunión|demo|charla|entrevista|visita)\b)"
 AVAILABLE = r"(?:(?:tiene[sn]?|tenéis) (?:tiempo|disponibilidad)|está\w* (?:disponible|libre)s?)"
 
 COMMITMENT = r"(?:voy a|prometo|me (?:encarg|ocup)(?:o|aré)(?: yo)? de|me comprometo a|qued[oé] en)"
-OFFER = r"(?:puedo|debo|tengo que|tendré que|necesito|déj[ae]me)"
+OFFER = r"(?:puedo|debo|tengo (?:que|pendiente)|tendré que|necesito|déj[ae]me)"
 REQUEST = join_alternatives(rf"""
     puedes|podés|podrías|podéis|podríais|(?:te|le) importa(?:ría)?
     te (?:encargas|ocupas)(?: tú)? de|quién se (?:encarga|ocupa) de
@@ -56,12 +58,14 @@ OBLIGATION = join_alternatives("""
 """)
 PLAN = r"(?:vamos a|quedamos en|acordamos|decidimos|hemos (?:decidido|acordado))"
 PROPOSAL = rf"(?:podemos|(?:es|sería) posible|(?:te|os|les?) parece|{AVAILABLE} para){IN_QUESTION}"
-SUGGESTION = join_alternatives("""
+SUGGESTION = join_alternatives(f"""
     podemos|podríamos|deberíamos|deberías|habría que|conviene|sería bueno|sugiero|propongo
+    {IS_IMPORTANT}
 """)
 WISH = "(?:quiero|quisiera|me gustaría)"
 ASSIGNMENT = join_alternatives("""
     van? a|tienen? que|deben?|se (?:encarga|ocupa)(?:rá)?n? de|qued[aó] en|es responsable de
+    dijo que (?:(?:iba|va) a|se (?:encarga|ocupa)(?:ba|ría)? de)|prometió
 """)
 
 CUES = [
@@ -72,6 +76,18 @@ CUES = [
         rf"(?:yo|te|os|les?|{START}{CLITIC}){GAP}",
     ),
     Cue(ActionKind.COMMITMENT, VerbForm.FIRST_PERSON, rf"(?:{START}{BEFORE_OBJECT}|(?=\w+ré\b))"),
+    Cue(
+        ActionKind.COMMITMENT,
+        VerbForm.INFINITIVE,
+        rf"(?:te|os|les?) debo (?={ARTICLE} {DELIVERABLE})",
+        implied_verb="mandar",
+    ),
+    Cue(
+        ActionKind.OFFER,
+        VerbForm.INFINITIVE,
+        rf"tengo (?P<object>(?:{ARTICLE}|una?) {DELIVERABLE}s?(?: \w+){{0,2}}) (?:por|que) ",
+        needs_listed_verb=True,
+    ),
     Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),
     Cue(ActionKind.REQUEST, VerbForm.INFINITIVE, REQUEST + GAP),
     Cue(ActionKind.DELEGATION, VerbForm.INFINITIVE, DELEGATION + GAP),
@@ -98,6 +114,12 @@ CUES = [
         VerbForm.INFINITIVE,
         "necesit(?:o|amos) saber ",
         implied_verb="averiguar",
+    ),
+    Cue(
+        ActionKind.OBLIGATION,
+        VerbForm.INFINITIVE,
+        rf"{PASSIVE} (?:tienen? que|deben?) (?:estar|quedar) (?=list[oa])",
+        implied_verb="tener",
     ),
     Cue(ActionKind.PROPOSAL, VerbForm.INFINITIVE, PROPOSAL + GAP),
     Cue(
@@ -132,6 +154,11 @@ CUES = [
         rf"{SUBJECT}(?: {CLITIC})? {ASSIGNMENT}{GAP}",
         needs_listed_verb=True,
     ),
+    Cue(
+        ActionKind.ASSIGNMENT,
+        VerbForm.INFINITIVE,
+        rf"(?:acción|tarea|pendiente) (?:para|de) {NAME}(?:[:,]| es) ",
+    ),
     Cue(ActionKind.ASSIGNMENT, VerbForm.THIRD_PERSON, NAMED_PERSON + GAP + BEFORE_DELIVERABLE),
     Cue(
         ActionKind.ASSIGNMENT,
@@ -158,6 +185,7 @@ CUES = [
         implied_verb="asumir",
     ),
     Cue(ActionKind.SUGGESTION, VerbForm.INFINITIVE, SUGGESTION + GAP, needs_listed_verb=True),
+    Cue(ActionKind.SUGGESTION, VerbForm.SUBJUNCTIVE, rf"{IS_IMPORTANT} que{GAP}"),
     Cue(ActionKind.WISH, VerbForm.INFINITIVE, WISH + GAP, needs_listed_verb=True),
     Cue(
         ActionKind.INSTRUCTION,

@@ -81,6 +81,7 @@ SPANISH = Vocabulary(
     task_phrases=compile_phrases(r"""
         ^(?:(?:hablar|quedar|ver) con|ponerse en contacto|echar un (?:vistazo|ojo)|dar seguimiento)
         ^(?:(?:encargar|ocupar|asegurar)se del?|trabajar en (?:el|la|los|las)|dar de (?:alta|baja))
+        ^marcar al?
     """),
     non_task_phrases=compile_phrases(r"""
         ^(?:\w+ ){1,4}(?:agua|café|cafecito|té|cerveza|pausa|descanso|baño)$
@@ -100,6 +101,9 @@ SPANISH = Vocabulary(
     ),
     placeholder_titles=compile_phrases("""
         (?:hacer|mirar|(?:encargar|ocupar)(?:se)?)(?:(?: de)? (?:est?o|ello))?
+    """),
+    inquiry_titles=compile_phrases("""
+        (?P<verb>averiguar|checar|comprobar|confirmar|consultar|investigar|verificar)(?: est?o)?
     """),
     missing_objects=compile_phrases(
         rf"^\w+(?: est?o|(?=$| (?:al|a l[oa]s?|por) | a {CAPITALIZED_WORD}))"

@@ -30,16 +30,16 @@ TASK_VERBS = DOCUMENT_VERBS | split_words("""
 """)
 GENERAL_VERBS = split_words("""
     abrir acabar agregar añadir ayudar borrar buscar cambiar cerrar comenzar conseguir construir dar
-    decidir desarrollar discutir diseñar elegir eliminar empezar encargar estudiar exportar generar
-    hablar hacer incluir iniciar lanzar leer llenar llevar mirar modificar montar mostrar mover
-    ocupar pasar poner presentar probar producir proponer quitar recoger reducir repasar sacar subir
-    sustituir trabajar traer transferir visitar
+    decidir desarrollar discutir diseñar echar elegir eliminar empezar encargar estudiar exportar
+    generar hablar hacer incluir iniciar lanzar leer llenar llevar marcar mirar modificar montar
+    mostrar mover ocupar pasar poner presentar probar producir proponer quitar recoger reducir
+    repasar sacar subir sustituir trabajar traer transferir visitar
 """)
 STATIVE_VERBS = split_words("""
     admitir agradecer conocer costar crecer creer decir depender descansar disfrutar dormir encantar
-    entender esperar estar gustar haber imaginar ir llegar llover necesitar oir olvidar parecer
-    pensar perder poder preferir quedar querer saber salir sentir ser tardar tener venir ver vivir
-    volver
+    entender escuchar esperar estar gustar haber imaginar ir llegar llover necesitar oir olvidar
+    parecer pensar perder poder preferir quedar querer saber salir sentir ser tardar tener venir ver
+    vivir volver
 """)
 
 # Each table maps an ending to its replacement, irregular endings first.
@@ -54,6 +54,9 @@ FIRST_PERSON_ENDINGS = parse_replacements("""
 """)
 # From the first person of an -ar verb.
 SUBJUNCTIVE_ENDINGS = parse_replacements("doy:dé guo:güe co:que go:gue zo:ce o:e")
+PLURAL_SUBJUNCTIVE_ENDINGS = parse_replacements("""
+    hacer:hagamos poner:pongamos car:quemos gar:guemos zar:cemos ar:emos er:amos ir:amos
+""")
 IMPERATIVE_ENDINGS = parse_replacements("hace:haz pone:pon tiene:tén")
 FUTURE_STEM_ENDINGS = parse_replacements("hacer:har poner:pondr tener:tendr")
 PARTICIPLE_ENDINGS = parse_replacements("""
@@ -70,6 +73,7 @@ def conjugate_verb(infinitive: str) -> Conjugation:
     third = stem + ("a" if is_first_conjugation else "e")
     first = "doy" if infinitive == "dar" else replace_ending(third, FIRST_PERSON_ENDINGS)
     subjunctive = replace_ending(first, SUBJUNCTIVE_ENDINGS if is_first_conjugation else {"o": "a"})
+    plural_subjunctive = replace_ending(infinitive, PLURAL_SUBJUNCTIVE_ENDINGS)
     future_stem = replace_ending(infinitive, FUTURE_STEM_ENDINGS)
     voseo = replace_ending(infinitive, {"ar": "á", "er": "é", "ir": "í"})
     imperatives = [replace_ending(third, IMPERATIVE_ENDINGS), subjunctive, f"{subjunctive}n"]
@@ -80,7 +84,12 @@ def conjugate_verb(infinitive: str) -> Conjugation:
         VerbForm.THIRD_PERSON: [third, f"{third}n", f"{future_stem}á", f"{future_stem}án"],
         VerbForm.PLURAL_PRESENT: [f"{infinitive[:-1]}mos"],
         VerbForm.PLURAL_FUTURE: [f"{future_stem}emos"],
-        VerbForm.SUBJUNCTIVE: [subjunctive, f"{subjunctive}s", f"{subjunctive}n"],
+        VerbForm.SUBJUNCTIVE: [
+            subjunctive,
+            f"{subjunctive}s",
+            f"{subjunctive}n",
+            plural_subjunctive,
+        ],
         # A clitic moves the written accent ("manda", "mándame"), so the folded form is indexed too.
         VerbForm.IMPERATIVE: [*imperatives, *map(fold_text, imperatives), f"{infinitive[:-1]}d"],
     }

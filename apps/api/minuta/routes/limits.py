@@ -4,6 +4,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from functools import wraps
 from hashlib import sha256
+from http import HTTPStatus
 from typing import ParamSpec, TypeVar
 
 from flask import Response, g, request
@@ -34,7 +35,7 @@ def limit_body_size(
 
 @contextmanager
 def limit_password_attempts(email: str) -> Iterator[None]:
-    """Raise 429 after too many refused requests for email, or from the client's address."""
+    """Raise 429 after too many refused passwords for email, or from the client's address."""
     settings = get_settings()
     # The limiter shares key_func between concurrent requests, so it must not capture email.
     g.email_key = build_email_key(email)
@@ -43,10 +44,12 @@ def limit_password_attempts(email: str) -> Iterator[None]:
             settings.login_rate_limit,
             scope="password_by_email",
             key_func=lambda: g.email_key,
-            deduct_when=_is_refusal,
+            deduct_when=_is_password_refusal,
         ),
         limiter.shared_limit(
-            settings.login_address_rate_limit, scope="password_by_address", deduct_when=_is_refusal
+            settings.login_address_rate_limit,
+            scope="password_by_address",
+            deduct_when=_is_password_refusal,
         ),
     ):
         yield
@@ -61,5 +64,5 @@ def build_email_key(email: str) -> str:
     return sha256(email.encode()).hexdigest()
 
 
-def _is_refusal(response: Response) -> bool:
-    return response.status_code >= 400
+def _is_password_refusal(response: Response) -> bool:
+    return response.status_code in {HTTPStatus.UNAUTHORIZED, HTTPStatus.UNPROCESSABLE_ENTITY}

@@ -1,7 +1,9 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
 import time_machine
+from sqlalchemy.exc import OperationalError
 
 from minuta.clock import get_current_time
 from tests.support.accounts import post_login
@@ -47,6 +49,7 @@ def test_register_refuses_an_existing_email_in_another_case(client):
     ("field_name", "value", "expected_code"),
     [
         ("email", "marta", "invalid_email"),
+        ("email", "=?utf-8?q?rui?=@alder.example", "invalid_email"),
         ("password", "short", "too_short"),
         ("displayName", "  ", "required"),
         ("locale", "fr", "invalid"),
@@ -92,6 +95,15 @@ def test_successful_logins_are_not_rate_limited(client):
     status_codes = {post_login(client, client.email).status_code for _ in range(12)}
 
     assert status_codes == {200}
+
+
+def test_logins_during_a_database_outage_are_not_rate_limited(client):
+    outage_error = OperationalError(None, None, ConnectionError())
+    with patch("minuta.services.accounts.find_user_by_email", side_effect=outage_error):
+        for _ in range(10):
+            post_login(client, client.email)
+
+    assert post_login(client, client.email).status_code == 200
 
 
 def test_repeated_refresh_returns_the_same_successor(client):

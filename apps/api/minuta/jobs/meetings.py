@@ -1,6 +1,5 @@
 from celery import shared_task
 
-from minuta.services.audio_uploads import delete_abandoned_uploads
 from minuta.services.processing_jobs import RUN_JOB_TASK, requeue_jobs
 
 
@@ -16,4 +15,3 @@ def run_next_job() -> None:
 @shared_task(name="maintenance.requeue_processing")
 def requeue_processing() -> None:
     requeue_jobs()
-    delete_abandoned_uploads()

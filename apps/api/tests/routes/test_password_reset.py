@@ -4,7 +4,7 @@ import pytest
 import time_machine
 
 from minuta.clock import get_current_time
-from minuta.jobs.maintenance import send_password_reset
+from minuta.jobs.mail import send_password_reset
 from minuta.services import password_resets
 from tests.support.accounts import (
     NEW_PASSWORD,

@@ -19,9 +19,10 @@ from minuta.routes import BLUEPRINTS
 from minuta.routes.error_handlers import register_error_handlers
 from minuta.routes.json_body import register_json_loader
 from minuta.routes.sockets import register_sockets
+from minuta.schemas.base import get_component_name
 from minuta.schemas.drafts import document_draft_payloads
 from minuta.schemas.errors import ErrorResponseSchema
-from minuta.schemas.sync import RECORD_SCHEMAS, get_component_name
+from minuta.schemas.sync import RECORD_SCHEMAS
 
 MAX_JSON_BYTES = 1024 * 1024
 # At the default of 700, garbage collection takes a third of the time of a full feed page.

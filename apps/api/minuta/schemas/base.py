@@ -66,6 +66,11 @@ class PageSchema(ResponseSchema):
     next_cursor = fields.UUID(allow_none=True)
 
 
+def get_component_name(schema: Schema) -> str:
+    """Return the name of schema in openapi.json."""
+    return type(schema).__name__.removesuffix("Schema")
+
+
 def _use_error_codes(field: fields.Field[Any]) -> None:
     field.error_messages = {
         key: "required" if key in {"required", "null"} else "invalid"

@@ -1,12 +1,17 @@
 from apispec import APISpec
-from apispec.ext.marshmallow import resolver as resolve_component_name
 from marshmallow import fields
 
 from minuta.mail.errors import MailErrorCode
 from minuta.models.assistant_draft import MAX_INPUT_LENGTH, DraftState
 from minuta.models.deal import DealStage
 from minuta.nlp.assistant.types import ActionType
-from minuta.schemas.base import ApiSchema, PageSchema, RecordSchema, ResponseSchema
+from minuta.schemas.base import (
+    ApiSchema,
+    PageSchema,
+    RecordSchema,
+    ResponseSchema,
+    get_component_name,
+)
 from minuta.schemas.draft_payloads import (
     PAYLOAD_SCHEMAS,
     PAYLOAD_UPDATE_SCHEMAS,
@@ -86,11 +91,7 @@ class EmailDraftCreateSchema(EmailPayloadFields):
 class DraftUpdateSchema(ApiSchema):
     payload = fields.Raw(
         required=True,
-        metadata={
-            "anyOf": [
-                resolve_component_name(type(schema)) for schema in PAYLOAD_UPDATE_SCHEMAS.values()
-            ]
-        },
+        metadata={"anyOf": list(map(get_component_name, PAYLOAD_UPDATE_SCHEMAS.values()))},
     )
 
 
@@ -103,14 +104,14 @@ class DraftConfirmationSchema(ApiSchema):
 def document_draft_payloads(spec: APISpec) -> None:
     """Make the AssistantDraft component a union whose actionType decides the type of payload."""
     for schema in [*PAYLOAD_SCHEMAS.values(), *PAYLOAD_UPDATE_SCHEMAS.values()]:
-        spec.components.schema(resolve_component_name(type(schema)), schema=schema)
+        spec.components.schema(get_component_name(schema), schema=schema)
     spec.components.schemas["AssistantDraft"]["oneOf"] = [
         {
             "type": "object",
             "required": ["actionType", "payload"],
             "properties": {
                 "actionType": {"const": action_type.value},
-                "payload": spec.components.get_ref("schema", resolve_component_name(type(schema))),
+                "payload": spec.components.get_ref("schema", get_component_name(schema)),
             },
         }
         for action_type, schema in PAYLOAD_SCHEMAS.items()

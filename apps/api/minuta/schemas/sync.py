@@ -4,7 +4,7 @@ from marshmallow import fields
 
 from minuta.models.base import RecordType, SyncedRecord
 from minuta.schemas.activities import ActivitySchema
-from minuta.schemas.base import ApiSchema, RecordSchema, ResponseSchema
+from minuta.schemas.base import ApiSchema, RecordSchema, ResponseSchema, get_component_name
 from minuta.schemas.companies import CompanySchema
 from minuta.schemas.contacts import ContactSchema
 from minuta.schemas.deals import DealSchema
@@ -37,11 +37,6 @@ RECORD_SCHEMAS: dict[RecordType, RecordSchema] = {
     RecordType.ASSISTANT_DRAFT: AssistantDraftSchema(),
     RecordType.ACTIVITY: ActivitySchema(),
 }
-
-
-def get_component_name(schema: RecordSchema) -> str:
-    """Return the name of schema in openapi.json."""
-    return type(schema).__name__.removesuffix("Schema")
 
 
 class AnyRecord(fields.Field[SyncedRecord]):

@@ -46,3 +46,6 @@ class Deal(EditableRecord):
     @property
     def activity_title(self) -> str:
         return self.name
+
+
+IS_OPEN_DEAL = Deal.stage.not_in([DealStage.WON, DealStage.LOST])

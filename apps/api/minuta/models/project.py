@@ -35,3 +35,6 @@ class Project(EditableRecord):
     @property
     def activity_title(self) -> str:
         return self.name
+
+
+IS_OPEN_PROJECT = Project.status != ProjectStatus.DONE

@@ -3,14 +3,14 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select
+from sqlalchemy import ColumnElement, Select, func, not_, select
 
 from minuta.extensions import db
 from minuta.models.base import SyncedRecord
 from minuta.models.company import Company
 from minuta.models.contact import Contact
-from minuta.models.deal import Deal, DealStage
-from minuta.models.project import Project, ProjectStatus
+from minuta.models.deal import IS_OPEN_DEAL, Deal
+from minuta.models.project import IS_OPEN_PROJECT, Project
 from minuta.models.search import SEARCH_COLUMNS
 from minuta.nlp.assistant.names import list_distinctive_words
 from minuta.nlp.assistant.types import KnownRecords, NamedRecord
@@ -25,16 +25,14 @@ def load_mentioned_records(owner_id: UUID, text: str) -> KnownRecords:
         )
     )
     company_ids = [company.id for company in companies]
-    is_deal_closed = Deal.stage.in_([DealStage.WON, DealStage.LOST])
-    is_project_closed = Project.status == ProjectStatus.DONE
     projects = (
         _select_names(Project, owner_id)
-        .add_columns(is_project_closed.label("is_closed"))
+        .add_columns(not_(IS_OPEN_PROJECT).label("is_closed"))
         .where(_match_name(Project, text) | Project.company_id.in_(company_ids))
     )
     deals = (
         _select_names(Deal, owner_id)
-        .add_columns(is_deal_closed.label("is_closed"))
+        .add_columns(not_(IS_OPEN_DEAL).label("is_closed"))
         .where(_match_name(Deal, text) | Deal.company_id.in_(company_ids))
     )
     contacts = (

@@ -13,13 +13,12 @@ from minuta.mail.domains import list_organization_domains
 from minuta.mail.linking import LinkCandidate, LinkReason
 from minuta.models.company import Company
 from minuta.models.contact import Contact
-from minuta.models.deal import Deal, DealStage
+from minuta.models.deal import IS_OPEN_DEAL, Deal
 from minuta.models.inbox_item import InboxItem
 from minuta.models.link import Link
-from minuta.models.project import Project, ProjectStatus
+from minuta.models.project import IS_OPEN_PROJECT, Project
 
 CONTACT_DOMAIN = func.split_part(Contact.email, "@", 2)
-IS_OPEN_DEAL = Deal.stage.not_in([DealStage.WON, DealStage.LOST])
 CONFIDENCE_BY_REASON = {
     LinkReason.EARLIER_CHOICE: 0.82,
     LinkReason.SENDER_CONTACT: 0.8,
@@ -100,7 +99,7 @@ def _load_latest_choices(owner_id: UUID, addresses: Collection[str]) -> dict[str
 
 def _load_open_records_by_company(owner_id: UUID) -> dict[UUID | None, set[UUID]]:
     projects = select(Project.company_id, Project.id).where(
-        Project.owner_id == owner_id, Project.status != ProjectStatus.DONE
+        Project.owner_id == owner_id, IS_OPEN_PROJECT
     )
     deals = select(Deal.company_id, Deal.id).where(Deal.owner_id == owner_id, IS_OPEN_DEAL)
     return _group_ids(union_all(projects, deals))

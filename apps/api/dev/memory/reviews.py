@@ -13,7 +13,7 @@ from minuta.models.next_step import NextStep
 from minuta.models.speaker import Speaker
 from minuta.models.summary import Summary
 from minuta.services.review_results import ReviewResult, build_review_result
-from minuta.services.reviews import SPEAKER_LABELS, ReviewSegment, ReviewTranscript
+from minuta.services.reviews import ReviewSegment, ReviewTranscript, format_speaker_label
 from minuta.speech.types import SpokenSegment
 
 LINE_DURATION_MS = 5000
@@ -51,7 +51,7 @@ def _save_transcript(account: Account, meeting: Meeting, result: ReviewResult) -
     segments = [
         ReviewSegment(
             index=index,
-            speaker=f"{SPEAKER_LABELS[account.user.locale]} {segment.speaker_number}",
+            speaker=format_speaker_label(segment.speaker_number, account.user.locale),
             speaker_id=speakers[segment.speaker_number].id,
             start_ms=segment.start_ms,
             end_ms=segment.end_ms,

@@ -11,12 +11,13 @@ from minuta.routes.authentication import (
 from minuta.routes.limits import limit_body_size
 from minuta.routes.multipart import parse_multipart
 from minuta.schemas.audio import AudioChunkSchema, AudioQuerySchema, UploadProgressSchema
+from minuta.schemas.files import BINARY_SCHEMA
+from minuta.services.audio_files import detect_media_type
 from minuta.services.audio_uploads import AudioChunk, UploadProgress, append_audio_chunk
-from minuta.services.meeting_audio import detect_media_type, get_audio_file
+from minuta.services.meeting_audio import get_audio_file
 from minuta.services.records import Fields
 
 MAX_FORM_OVERHEAD_BYTES = 64 * 1024
-BINARY_SCHEMA = {"type": "string", "format": "binary"}
 
 blueprint = create_private_blueprint("audio", "/meetings")
 

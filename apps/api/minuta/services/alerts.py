@@ -10,15 +10,14 @@ from minuta.clock import get_current_time
 from minuta.errors import NotFoundError
 from minuta.extensions import db
 from minuta.mail.linking import LinkReason
-from minuta.models.deal import Deal
+from minuta.models.deal import IS_OPEN_DEAL, Deal
 from minuta.models.inbox_item import AlertType, InboxItem, InboxItemKind
 from minuta.models.mailbox import Mailbox
 from minuta.models.meeting import Meeting
 from minuta.models.next_step import NextStep, NextStepState
-from minuta.services import alert_texts
 from minuta.services.inbox import add_derived_item, derive_item_id, list_used_item_ids
-from minuta.services.sender_links import IS_OPEN_DEAL
 from minuta.services.transactions import WriteTransaction, begin_write
+from minuta.translations import load_translations
 
 ALERT_SENDER = "Minuta"
 
@@ -28,15 +27,14 @@ def create_notes_ready_alert(transaction: WriteTransaction, meeting: Meeting) ->
         meeting_id=meeting.id, state=NextStepState.PENDING
     )
     step_count = db.session.execute(steps).scalar_one()
-    snippets_by_count = {0: alert_texts.NO_STEPS, 1: alert_texts.ONE_STEP}
-    snippet = snippets_by_count.get(step_count, alert_texts.SEVERAL_STEPS)[transaction.owner.locale]
-    alert = _build_meeting_alert(meeting, snippet.format(step_count=step_count))
+    key = {0: "no_steps", 1: "one_step"}.get(step_count, "several_steps")
+    alert = _build_meeting_alert(meeting, _format_snippet(transaction, key, step_count=step_count))
     _add_alert(transaction, AlertType.NOTES_READY, meeting.title, alert)
 
 
 def create_meeting_failed_alert(transaction: WriteTransaction, meeting: Meeting) -> None:
-    snippets = alert_texts.PROCESSING_FAILED if meeting.audio_path else alert_texts.BOT_FAILED
-    alert = _build_meeting_alert(meeting, snippets[transaction.owner.locale])
+    key = "processing_failed" if meeting.audio_path else "bot_failed"
+    alert = _build_meeting_alert(meeting, _format_snippet(transaction, key))
     _add_alert(transaction, AlertType.MEETING_FAILED, meeting.title, alert)
 
 
@@ -44,7 +42,7 @@ def create_mailbox_alert(transaction: WriteTransaction, mailbox: Mailbox) -> Non
     """Alert once per period of failure, which mailbox.failing_since identifies."""
     alert = InboxItem(
         id=derive_item_id(mailbox.owner_id, f"mailbox:{mailbox.id}:{mailbox.failing_since}"),
-        snippet=alert_texts.MAILBOX_ATTENTION[transaction.owner.locale],
+        snippet=_format_snippet(transaction, "mailbox_attention"),
     )
     _add_alert(transaction, AlertType.MAILBOX_ATTENTION, mailbox.email, alert)
 
@@ -71,9 +69,13 @@ def _create_owner_deal_alerts(transaction: WriteTransaction) -> None:
     for alert_id in deal_by_alert_id.keys() - list_used_item_ids(owner.id, deal_by_alert_id.keys()):
         deal = deal_by_alert_id[alert_id]
         close_date = format_date(deal.expected_close, "long", owner.locale.value)
-        snippet = alert_texts.DEAL_OVERDUE[owner.locale].format(date=close_date)
+        snippet = _format_snippet(transaction, "deal_overdue", date=close_date)
         alert = InboxItem(id=alert_id, snippet=snippet, deal_id=deal.id)
         _add_alert(transaction, AlertType.DEAL_OVERDUE, deal.name, alert)
+
+
+def _format_snippet(transaction: WriteTransaction, key: str, **values: object) -> str:
+    return load_translations(transaction.owner.locale)["alert_snippets"][key].format(**values)
 
 
 def _build_meeting_alert(meeting: Meeting, snippet: str) -> InboxItem:
@@ -94,10 +96,11 @@ def _add_alert(
     owner = transaction.owner
     if list_used_item_ids(owner.id, [alert.id]):
         return
+    subjects = load_translations(owner.locale)["alert_subjects"]
     alert.kind = InboxItemKind.ALERT
     alert.alert_type = alert_type
     alert.sender = ALERT_SENDER
-    alert.subject = alert_texts.SUBJECTS[alert_type][owner.locale].format(name=source_name)
+    alert.subject = subjects[alert_type].format(name=source_name)
     alert.received_at = transaction.now
     if alert.linked_id:
         alert.link_confidence = 1.0

@@ -8,13 +8,22 @@ import os
 import shutil
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
+from dataclasses import dataclass
 from functools import partial
 from pathlib import Path
 from uuid import uuid4
 
+import filetype
+
 from minuta.config import get_settings
 from minuta.models.meeting import Meeting
 from minuta.services.transactions import WriteTransaction
+
+
+@dataclass(frozen=True)
+class MediaType:
+    content_type: str
+    extension: str
 
 
 def resolve_audio_path(audio_path: str) -> Path:
@@ -28,6 +37,14 @@ def get_audio_path(file: Path) -> str:
 
 def get_playback_file(meeting: Meeting) -> Path:
     return resolve_audio_path(f"{meeting.owner_id}/{meeting.id}.playback.m4a")
+
+
+def detect_media_type(source: Path | bytes) -> MediaType:
+    """Return the type that the first bytes of source indicate. Only audio and video are known."""
+    match = filetype.audio_match(source) or filetype.video_match(source)
+    if match is None:
+        return MediaType("application/octet-stream", "bin")
+    return MediaType(match.mime, match.extension)
 
 
 @contextmanager

@@ -22,9 +22,14 @@ from minuta.extensions import db
 from minuta.models.audio_upload import MAX_CHUNK_BYTES, AudioUpload
 from minuta.models.meeting import Meeting
 from minuta.models.user import User
-from minuta.services.audio_files import delete_path, resolve_audio_path, write_bytes_durably
+from minuta.services.audio_files import (
+    delete_path,
+    detect_media_type,
+    resolve_audio_path,
+    write_bytes_durably,
+)
 from minuta.services.lookup import get_record_for_write
-from minuta.services.meeting_audio import attach_audio, detect_media_type
+from minuta.services.meeting_audio import attach_audio
 from minuta.services.transactions import begin_write
 
 INCOMPLETE_UPLOAD_RETENTION = timedelta(days=7)

@@ -16,8 +16,7 @@ from minuta.models.summary import Summary
 from minuta.models.transcript import Transcript, TranscriptSegment
 from minuta.models.user import User
 from minuta.services.lookup import get_record
-
-SPEAKER_LABELS = {Language.PT: "Participante", Language.EN: "Speaker", Language.ES: "Participante"}
+from minuta.translations import load_translations
 
 
 @dataclass(frozen=True)
@@ -83,6 +82,10 @@ def list_merge_chain(speaker: Speaker) -> list[Speaker]:
     return chain
 
 
+def format_speaker_label(number: int, language: Language) -> str:
+    return load_translations(language)["meetings"]["speaker_label"].format(number=number)
+
+
 def _load_transcript(meeting: Meeting) -> ReviewTranscript | None:
     transcript = find_transcript(meeting.id)
     if transcript is None:
@@ -120,4 +123,4 @@ def _get_speaker_name(speaker: Speaker) -> str:
     owner = db.session.get_one(User, speaker.owner_id)
     if speaker.is_owner:
         return owner.display_name
-    return f"{SPEAKER_LABELS[owner.locale]} {speaker.number}"
+    return format_speaker_label(speaker.number, owner.locale)

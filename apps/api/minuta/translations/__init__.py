@@ -1,4 +1,4 @@
-"""The text that the server itself shows to users: pages, the reset e-mail and file labels."""
+"""The text that the server itself shows to users: pages, mail, alerts and labels."""
 
 import tomllib
 from collections.abc import Mapping

@@ -75,10 +75,16 @@ export async function listServerRecords<Type extends RecordType>(
   { api }: TestAccount,
   type: Type,
 ): Promise<RecordByType[Type][]> {
-  const { changes } = await readResponse(api.GET('/sync'));
-  return changes
-    .filter((change) => change.type === type && change.record)
-    .map((change) => change.record as RecordByType[Type]);
+  const recordsById = new Map<string, unknown>();
+  // A record that a worker changes during a request moves to the next page.
+  for (let cursor = 0, hasMore = true; hasMore;) {
+    const page = await readResponse(api.GET('/sync', { params: { query: { cursor } } }));
+    for (const change of page.changes) {
+      if (change.type === type) recordsById.set(change.id, change.record);
+    }
+    ({ cursor, hasMore } = page);
+  }
+  return [...recordsById.values()].filter((record) => record !== null) as RecordByType[Type][];
 }
 
 /** Ends the login of account.credentials, as its expiry would. account.api gets a new one. */

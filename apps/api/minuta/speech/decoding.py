@@ -56,10 +56,12 @@ def _resample_frames(frames: Iterator[av.AudioFrame]) -> Iterator[Samples]:
     # A resampler accepts one input format, and an ADTS stream can change its format midway.
     for _, uniform_frames in groupby(frames, _get_frame_format):
         resampler = av.AudioResampler("s16", "mono", SAMPLE_RATE)
-        # None flushes the resampler.
-        for frame in chain(uniform_frames, [None]):
-            for resampled_frame in resampler.resample(frame):
-                yield cast(Samples, resampled_frame.to_ndarray()[0])
+        # A damaged header can declare a format that no resampler accepts.
+        with suppress(av.FFmpegError):
+            # None flushes the resampler.
+            for frame in chain(uniform_frames, [None]):
+                for resampled_frame in resampler.resample(frame):
+                    yield cast(Samples, resampled_frame.to_ndarray()[0])
 
 
 def _get_frame_format(frame: av.AudioFrame) -> tuple[str, str, int]:

@@ -1,3 +1,4 @@
+import wave
 from contextlib import suppress
 from io import BytesIO
 
@@ -64,6 +65,18 @@ def test_audio_after_damaged_bytes_is_decoded():
     content[20_000:21_000] = bytes(1000)
 
     assert measure_seconds(content) == pytest.approx(10, abs=0.5)
+
+
+def test_audio_that_cannot_be_resampled_is_invalid():
+    buffer = BytesIO()
+    with wave.open(buffer, "wb") as output:
+        output.setnchannels(100)
+        output.setsampwidth(2)
+        output.setframerate(SAMPLE_RATE)
+        output.writeframes(generate_noise(2).tobytes())
+
+    with pytest.raises(SpeechError, match="no audio frame"):
+        decode_bytes(buffer.getvalue())
 
 
 def test_metadata_that_is_not_utf8_is_ignored():

@@ -94,7 +94,7 @@ def test_national_and_international_notation_are_one_phone(app):
         ("Rui Costa,rui@birch.example", []),
     ],
 )
-def test_duplicate_of_an_account_contact(client, row, expected_fields):
+def test_duplicate_of_an_account_contact_names_the_matched_field(client, row, expected_fields):
     client.create_contact(fullName="Rui Costa", email="rui@alder.example", phone="+14155550100")
 
     duplicates = post_import(client, HEADER + row).json["duplicates"]

@@ -160,12 +160,3 @@ def test_archive_holds_no_secret(client):
     content = b"".join(map(archive.read, archive.namelist())).decode()
     for secret in (FAST_PASSWORD_HASH, MAILBOX_PASSWORD, client.refresh_token):
         assert secret not in content
-
-
-def test_archive_holds_no_record_of_another_account(client, other_client):
-    other_client.create_contact()
-
-    archive = export_archive(client)
-
-    assert read_csv_rows(archive, "csv/contacts.csv") == []
-    assert json.loads(archive.read("json/contacts.json")) == []

@@ -153,7 +153,9 @@ def test_page_cannot_be_framed(anonymous_client):
         ("fr", "de", "Sign in"),
     ],
 )
-def test_page_language(anonymous_client, ui_locales, accept_language, expected_title):
+def test_page_is_in_the_first_supported_language(
+    anonymous_client, ui_locales, accept_language, expected_title
+):
     path = build_authorization_path(ui_locales=ui_locales)
 
     response = anonymous_client.get(path, headers={"Accept-Language": accept_language})

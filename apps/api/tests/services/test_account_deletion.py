@@ -92,11 +92,10 @@ def test_deletion_ends_the_login(client):
 
 
 def test_deletion_disconnects_the_socket(api_url, client):
-    socket = connect_socket(api_url, client.access_token)
+    with connect_socket(api_url, client.access_token) as socket:
+        delete_account(client)
 
-    delete_account(client)
-
-    wait_until(lambda: not socket.client.connected)
+        assert wait_until(lambda: not socket.client.connected)
 
 
 def test_wrong_password_deletes_nothing(client):

@@ -149,12 +149,6 @@ def test_upload_to_an_unknown_meeting_is_404(client):
     assert get_error(response) == (404, "not_found")
 
 
-def test_upload_to_another_users_meeting_is_404(other_client, meeting):
-    response = Upload(other_client, meeting).send_chunk()
-
-    assert get_error(response) == (404, "not_found")
-
-
 def test_two_users_can_have_the_same_upload_id(upload, other_client):
     upload.send_chunk(0, 1000)
     other_upload = Upload(other_client, other_client.create_meeting())

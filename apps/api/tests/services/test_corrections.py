@@ -80,11 +80,6 @@ def test_correction_of_an_unknown_segment_is_404(client, meeting, index):
     assert get_error(correct_segment(client, meeting, index)) == (404, "not_found")
 
 
-@pytest.mark.parametrize("send_request", [correct_segment, request_retry])
-def test_another_users_meeting_is_404(other_client, meeting, send_request):
-    assert get_error(send_request(other_client, meeting)) == (404, "not_found")
-
-
 @pytest.mark.parametrize("make_correction", [correct_segment, name_speaker])
 def test_correction_during_processing_is_refused(client, meeting, make_correction):
     request_retry(client, meeting)

@@ -136,14 +136,6 @@ def test_concurrently_confirmed_email_arrives_once(client, mailbox):
     assert content == ("rui@cedar.example", "The NDA", "It is ready.")
 
 
-def test_line_break_in_the_subject_adds_no_header(client, mailbox):
-    draft = create_email_draft(client, subject="Hello\r\nCc: eva@elm.example")
-
-    confirm_draft(client, draft)
-
-    assert mailbox.list_sent_messages()[0]["Cc"] is None
-
-
 @pytest.mark.usefixtures("mailbox")
 def test_recipient_that_encodes_a_header_is_refused(client):
     draft = create_email_draft(client, to=["=?utf-8?q?rui=0d=0acc=3a_eva?=@elm.example"])

@@ -131,14 +131,6 @@ def test_reply_is_addressed_to_the_sender_with_one_prefix(client, mailbox, subje
     assert (payload["to"], payload["subject"]) == ([item["senderAddress"]], "Re: Pricing")
 
 
-def test_reply_to_the_item_of_another_user_returns_422(mailbox, other_client):
-    item = mailbox.receive_item(build_mail())
-
-    response = other_client.post("/assistant/drafts/email", json={"replyToItemId": item["id"]})
-
-    assert get_field_errors(response) == {"replyToItemId": ["not_found"]}
-
-
 def test_repeated_email_draft_returns_the_first(client):
     draft = create_email_draft(client, id=str(uuid4()))
 

@@ -5,9 +5,15 @@ def patch_state(client, step, state):
     return client.patch(f"/next-steps/{step['id']}", json={"state": state})
 
 
+def test_step_can_be_dismissed(client):
+    step = client.create_next_step(client.create_meeting())
+
+    assert patch_state(client, step, "dismissed").json["state"] == "dismissed"
+
+
 def test_dismissed_step_can_be_restored(client):
     step = client.create_next_step(client.create_meeting())
-    assert patch_state(client, step, "dismissed").json["state"] == "dismissed"
+    patch_state(client, step, "dismissed")
 
     assert patch_state(client, step, "pending").json["state"] == "pending"
 

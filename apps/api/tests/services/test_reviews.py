@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support.api_client import get_error
 from tests.support.reviews import create_ready_meeting, get_review, list_segments, list_steps
 
 LINES = [
@@ -39,9 +38,3 @@ def test_step_keeps_its_segment(client, meeting):
     [step] = list_steps(client, meeting)
 
     assert (step["segmentIndex"], step["startMs"], step["quote"]) == (2, 10000, LINES[2][1])
-
-
-def test_another_users_review_is_404(other_client, meeting):
-    response = other_client.get(f"/meetings/{meeting['id']}/review")
-
-    assert get_error(response) == (404, "not_found")

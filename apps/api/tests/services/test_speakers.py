@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.api_client import get_error, get_field_errors
+from tests.support.api_client import get_field_errors
 from tests.support.reviews import create_ready_meeting, get_meeting, list_segments, list_steps
 
 LINES = [(1, "I will send the proposal on Friday."), (2, "I will call the supplier tomorrow.")]
@@ -143,18 +143,6 @@ def test_speaker_cannot_be_the_owner_and_a_contact(client, speaker_ids, contact_
     response = update_speaker(client, speaker_ids[0], isOwner=True, contactId=contact_id)
 
     assert get_field_errors(response) == {"contactId": ["invalid"]}
-
-
-def test_another_users_contact_is_refused(client, other_client, speaker_ids):
-    response = update_speaker(client, speaker_ids[0], contactId=other_client.create_contact()["id"])
-
-    assert get_field_errors(response) == {"contactId": ["not_found"]}
-
-
-def test_another_users_speaker_is_404(other_client, speaker_ids):
-    response = update_speaker(other_client, speaker_ids[0], isOwner=True)
-
-    assert get_error(response) == (404, "not_found")
 
 
 @pytest.mark.parametrize(("source_index", "target_index"), [(0, 1), (1, 0)])

@@ -9,6 +9,7 @@ import {
 import { REQUEST_TIMEOUT_MS } from '../api/client';
 import { NetworkError } from '../api/errors';
 import type { Language, Tokens } from '../api/types';
+import { URL_PREFIX } from '../lib/deepLinks';
 
 const CLIENT_ID = 'minuta-app';
 
@@ -59,4 +60,4 @@ export function createHostedLogin(redirectUri: string): HostedLogin {
   };
 }
 
-export const nativeHostedLogin = createHostedLogin('minuta://oauth');
+export const nativeHostedLogin = createHostedLogin(`${URL_PREFIX}oauth`);

@@ -1,18 +1,18 @@
 import { useSession } from './useAccount';
 import { useDevice } from './useAppServices';
 import { useClock } from './useLocale';
-import { createApiClient, readResponse } from '../api/client';
+import { readResponse } from '../api/client';
 
 const EXPORT_TIMEOUT_MS = 180_000;
 
 /** Returns a function that downloads the account's archive and opens the share sheet with it. */
 export function useExportAccount(): () => Promise<void> {
-  const { apiUrl, authentication } = useSession();
+  const session = useSession();
   const { sharing } = useDevice();
   const { today } = useClock();
 
   return async () => {
-    const api = createApiClient(apiUrl, authentication.fetch, EXPORT_TIMEOUT_MS);
+    const api = session.createApi(EXPORT_TIMEOUT_MS);
     const archive = await readResponse(api.GET('/account/export', { parseAs: 'arrayBuffer' }));
     await sharing.shareFile({
       name: `minuta-${today}.zip`,

@@ -5,6 +5,7 @@ import { useAccount } from './useAccount';
 import { useAppServices } from './useAppServices';
 import { useToast } from './useToast';
 import { createPlaybackStore, type PlaybackStore } from '../state/playbackStore';
+import { isRecordingMeeting } from '../state/recording/recordingStore';
 
 export type Playback = { store: PlaybackStore; playFrom: (positionMs: number) => void };
 
@@ -26,8 +27,8 @@ export function usePlayback(meetingId: string, initialPositionMs?: number): Play
 
   function playFrom(positionMs: number): void {
     // Opening a stream sets the audio mode, which would end the recording.
-    const { active, isStarting } = recording.store.getState();
-    if (active || isStarting) showMessage(i18n.t('review.player.recording'));
+    const isRecording = isRecordingMeeting(recording.store.getState());
+    if (isRecording) showMessage(i18n.t('review.player.recording'));
     else void store.getState().playFrom(positionMs);
   }
 

@@ -1,4 +1,4 @@
-import { createApiClient, readResponse, serializeFormData } from '../api/client';
+import { readResponse, serializeFormData } from '../api/client';
 import type { Schemas } from '../api/types';
 import type { PickedFile } from '../device/files';
 import type { Session } from '../sync/session';
@@ -8,11 +8,11 @@ const IMPORT_TIMEOUT_MS = 180_000;
 
 /** With dryRun the server reports the same result and creates nothing. */
 export function sendContactFile(
-  { apiUrl, authentication }: Session,
+  session: Session,
   file: PickedFile,
   { dryRun }: { dryRun: boolean },
 ): Promise<Schemas['ImportResult']> {
-  const api = createApiClient(apiUrl, authentication.fetch, IMPORT_TIMEOUT_MS);
+  const api = session.createApi(IMPORT_TIMEOUT_MS);
   return readResponse(
     api.POST('/contacts/import', {
       // The generated types describe a binary field as a string.

@@ -1,5 +1,5 @@
 import type { Session } from './session';
-import { createApiClient, readResponse, REQUEST_TIMEOUT_MS } from '../api/client';
+import { readResponse, REQUEST_TIMEOUT_MS } from '../api/client';
 import type { AssistantDraft, Schemas } from '../api/types';
 
 // These requests bypass the mutation queue, which would repeat them without a tap.
@@ -42,7 +42,7 @@ export async function confirmDraft(
   { id, version, actionType }: AssistantDraft,
 ): Promise<void> {
   const timeoutMs = actionType === 'send_email' ? EMAIL_TIMEOUT_MS : REQUEST_TIMEOUT_MS;
-  const api = createApiClient(session.apiUrl, session.authentication.fetch, timeoutMs);
+  const api = session.createApi(timeoutMs);
   const options = { params: { path: { id } }, body: { version } };
   saveDraft(session, await readResponse(api.POST('/assistant/drafts/{id}/confirm', options)));
 }

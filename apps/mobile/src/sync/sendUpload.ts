@@ -1,6 +1,6 @@
 import type { Session } from './session';
 import type { Upload } from './uploads';
-import { createApiClient, readResponse, serializeFormData } from '../api/client';
+import { readResponse, serializeFormData } from '../api/client';
 import type { Device } from '../device/Device';
 
 // Every attempt starts with a chunk that the slowest link can send within the timeout.
@@ -22,7 +22,7 @@ export async function sendUpload(
   { id, meetingId, path, recordedAt, receivedBytes }: Upload,
   onProgress: (progress: Pick<Upload, 'receivedBytes' | 'percent'>) => void,
 ): Promise<void> {
-  const api = createApiClient(session.apiUrl, session.authentication.fetch, CHUNK_TIMEOUT_MS);
+  const api = session.createApi(CHUNK_TIMEOUT_MS);
   const totalBytes = await audioFiles.getSize(path);
   if (totalBytes === 0) throw new EmptyFileError(`The file at path=${path} is missing or empty`);
   let offset = receivedBytes;

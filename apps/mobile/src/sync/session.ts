@@ -35,6 +35,8 @@ export type SessionOptions = {
 export type Session = RecordEditor & {
   apiUrl: string;
   api: ApiClient;
+  /** Like api, for requests that need a longer timeout. */
+  createApi: (timeoutMs: number) => ApiClient;
   authentication: Authentication;
   /** The account's own encrypted storage. */
   storage: KeyValueStorage;
@@ -96,6 +98,7 @@ export function createSession(options: SessionOptions): Session {
     ...createRecordEditor(context, serverClock, device.system.generateId),
     apiUrl,
     api,
+    createApi: (timeoutMs) => createApiClient(apiUrl, authentication.fetch, timeoutMs),
     authentication,
     storage,
     store,

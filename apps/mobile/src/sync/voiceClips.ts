@@ -1,5 +1,5 @@
 import type { Session } from './session';
-import { createApiClient, readResponse, serializeFormData } from '../api/client';
+import { readResponse, serializeFormData } from '../api/client';
 import type { AudioFiles } from '../device/audioFiles';
 
 // Covers the upload and the recognition of the longest clip.
@@ -15,11 +15,7 @@ export async function requestTranscription(
   if (byteCount === 0) return '';
 
   const { formPart } = await audioFiles.readChunk(path, 0, byteCount);
-  const api = createApiClient(
-    session.apiUrl,
-    session.authentication.fetch,
-    TRANSCRIPTION_TIMEOUT_MS,
-  );
+  const api = session.createApi(TRANSCRIPTION_TIMEOUT_MS);
   const { text } = await readResponse(
     api.POST('/assistant/transcribe', {
       // The generated types describe a binary field as a string.

@@ -5,7 +5,7 @@ import type { Recorder } from '../../device/microphone';
 import { createStoredValue } from '../../lib/storedValues';
 import type { Session } from '../../sync/session';
 import { requestTranscription } from '../../sync/voiceClips';
-import type { RecordingState, RecordingStore } from '../recording/recordingStore';
+import { isRecordingMeeting, type RecordingStore } from '../recording/recordingStore';
 
 export const MAX_CLIP_DURATION_MS = 60_000;
 const MIN_CLIP_DURATION_MS = 500;
@@ -34,10 +34,6 @@ type Options = {
   recordingStore: RecordingStore;
   onText: (text: string) => void;
 };
-
-function isRecordingMeeting({ active, isStarting }: RecordingState): boolean {
-  return active !== null || isStarting;
-}
 
 /** Records one hold-to-talk clip at a time, and passes its transcription to onText. */
 export function createVoiceStore({ session, device, recordingStore, onText }: Options): VoiceStore {

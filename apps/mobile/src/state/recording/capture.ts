@@ -60,7 +60,7 @@ export async function startCapture(
     onLimit: stopAutomatically,
   });
 
-  /** A recorder that the system stopped while timers slept no longer knows its duration. */
+  /** elapsedMs is stale when the system stopped the recorder while timers were suspended. */
   function measureDurationMs(): number {
     const { active } = store.getState();
     const estimatedMs = active ? getElapsedMs(active, device.system.getTimeMs()) : 0;

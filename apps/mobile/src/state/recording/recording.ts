@@ -3,7 +3,12 @@ import { importAudio, type ImportedFile, type ImportRefusal } from './importAudi
 import { createNotesDraft, type NotesDraft } from './notesDraft';
 import { resetMeetingStatus } from './recordedMeetings';
 import type { RecordingContext } from './recordingContext';
-import { createRecordingStore, type RecordingStore, type StartFailure } from './recordingStore';
+import {
+  createRecordingStore,
+  isRecordingMeeting,
+  type RecordingStore,
+  type StartFailure,
+} from './recordingStore';
 import { ignoreStorageError } from '../../lib/storedValues';
 import type { Session } from '../../sync/session';
 import { startUploadQueue } from '../../sync/uploadQueue';
@@ -58,8 +63,7 @@ export function createRecording(session: Session, environment: AppEnvironment): 
   }
 
   async function startRecording(meetingId?: string): Promise<void> {
-    const { active, isStarting } = store.getState();
-    if (active || isStarting) return;
+    if (isRecordingMeeting(store.getState())) return;
     requestedMeetingId = meetingId;
     store.setState({ isStarting: true, startFailure: null });
     const startFailure = await openMicrophone(meetingId);

@@ -34,6 +34,10 @@ export function createRecordingStore(): RecordingStore {
   }));
 }
 
+export function isRecordingMeeting({ active, isStarting }: RecordingState): boolean {
+  return active !== null || isStarting;
+}
+
 export function getElapsedMs(active: ActiveRecording, nowMs: number): number {
   const { state, elapsedMs, measuredAtMs } = active;
   return state === 'running' ? elapsedMs + Math.max(nowMs - measuredAtMs, 0) : elapsedMs;

@@ -1,3 +1,4 @@
+import { StorageError } from '../../src/lib/storedValues';
 import { synchronizeSession } from '../../src/sync/autoSync';
 import { registerAccount, revokeLogin, type TestAccount } from '../support/server';
 import { openSyncClient } from '../support/syncClient';
@@ -56,7 +57,7 @@ it('does not show an edit that could not be stored', async () => {
     throw new Error('No space left on device');
   });
 
-  expect(() => phone.createRecord('task', { title: 'Call Rui' })).toThrow('No space');
+  expect(() => phone.createRecord('task', { title: 'Call Rui' })).toThrow(StorageError);
 
   expect(phone.getState().records.task.size).toBe(0);
 });

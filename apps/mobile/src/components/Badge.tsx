@@ -39,6 +39,7 @@ const styles = StyleSheet.create((theme) => ({
     flexShrink: 1,
     gap: theme.spacing.xs,
     minHeight: 28,
+    paddingVertical: theme.spacing.xs,
     paddingHorizontal: theme.spacing.md,
     borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.chip,

@@ -10,7 +10,7 @@ import {
 } from '../lib/dates';
 
 export type Formatters = {
-  /** "Mon, Jan 11", with the year when it is not the current one. */
+  /** "Mon, Jan 11" for a near date, "Apr 8" for a distant one, and with the year if it differs. */
   formatDate: (date: CalendarDate) => string;
   /** "Monday, January 11". */
   formatLongDate: (date: CalendarDate) => string;
@@ -25,6 +25,8 @@ export type Formatters = {
 };
 
 export type Locale = { language: Language; region: string | null; clock: Clock };
+
+const MAX_WEEKDAY_DISTANCE_DAYS = 14;
 
 // Constructing an Intl formatter takes milliseconds on a phone, too long for a list row.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -42,6 +44,10 @@ function getCachedFormat<Format, Options>(
   return format;
 }
 
+function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 export function createFormatters(t: TFunction, { language, region, clock }: Locale): Formatters {
   const localeTag = region ? `${language}-${region}` : language;
 
@@ -54,10 +60,15 @@ export function createFormatters(t: TFunction, { language, region, clock }: Loca
   // A calendar date parses as midnight UTC, so it is formatted in UTC.
   function formatDate(date: CalendarDate): string {
     const isCurrentYear = date.slice(0, 4) === clock.today.slice(0, 4);
-    const details = isCurrentYear
-      ? ({ weekday: 'short' } as const)
-      : ({ year: 'numeric' } as const);
-    return formatInstant(date, { ...details, day: 'numeric', month: 'short', timeZone: 'UTC' });
+    const isNear = Math.abs(countCalendarDays(clock.today, date)) <= MAX_WEEKDAY_DISTANCE_DAYS;
+    const text = formatInstant(date, {
+      weekday: isCurrentYear && isNear ? 'short' : undefined,
+      day: 'numeric',
+      month: 'short',
+      year: isCurrentYear ? undefined : 'numeric',
+      timeZone: 'UTC',
+    });
+    return preventLineBreaks(text);
   }
 
   function formatDay(date: CalendarDate): string {
@@ -69,11 +80,9 @@ export function createFormatters(t: TFunction, { language, region, clock }: Loca
   }
 
   function formatTime(timestamp: Timestamp): string {
-    return formatInstant(timestamp, {
-      hour: 'numeric',
-      minute: '2-digit',
-      timeZone: clock.timeZone,
-    });
+    return preventLineBreaks(
+      formatInstant(timestamp, { hour: 'numeric', minute: '2-digit', timeZone: clock.timeZone }),
+    );
   }
 
   return {
@@ -87,9 +96,8 @@ export function createFormatters(t: TFunction, { language, region, clock }: Loca
     formatMinutes(minuteCount) {
       const hours = Math.floor(minuteCount / 60);
       const minutes = minuteCount % 60;
-      // A no-break space keeps each number on the line of its unit.
-      const hoursText = `${hours}\u00a0h`;
-      const minutesText = `${minutes}\u00a0min`;
+      const hoursText = preventLineBreaks(`${hours} h`);
+      const minutesText = preventLineBreaks(`${minutes} min`);
       if (hours === 0) return minutesText;
       return minutes === 0 ? hoursText : `${hoursText} ${minutesText}`;
     },

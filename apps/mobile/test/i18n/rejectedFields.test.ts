@@ -34,7 +34,7 @@ it.each([
   [{ notes: 'Clause 4' }, 'Notes', 'Clause 4'],
   [{ status: 'done' }, 'Status', 'Done'],
   [{ priority: 'high' }, 'Priority', 'High'],
-  [{ dueDate: '2027-01-15' }, 'Due date', 'Fri, Jan 15'],
+  [{ dueDate: '2027-01-15' }, 'Due date', 'Fri,\u00a0Jan\u00a015'],
   [{ projectId: 'project-1' }, 'Project', 'Launch'],
 ])('describes %j', (fields, label, value) => {
   expect(describeTaskEdit(fields)).toMatchObject([{ label, value }]);

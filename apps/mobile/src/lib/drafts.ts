@@ -2,6 +2,7 @@ import { sortItems } from './collections';
 import type { Timestamp } from './dates';
 import type { AssistantDraft, Deal, RecordReference } from '../api/types';
 
+export const MAX_MESSAGE_LENGTH = 2000;
 export const ACTION_TYPES = ['create_task', 'create_meeting', 'send_email', 'update_deal'] as const;
 
 export type ActionType = AssistantDraft['actionType'];

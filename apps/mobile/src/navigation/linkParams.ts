@@ -1,13 +1,12 @@
 import { z } from 'zod';
 
 import type { RootRoutes, TabRoutes } from './types';
+import { MAX_MESSAGE_LENGTH } from '../lib/drafts';
 
 type Routes = RootRoutes & TabRoutes;
 
-const MAX_TEXT_LENGTH = 2000;
-
 const id = z.string();
-const text = z.string().trim().min(1).max(MAX_TEXT_LENGTH);
+const text = z.string().trim().min(1).max(MAX_MESSAGE_LENGTH);
 const workType = z.enum(['project', 'task', 'deal', 'company', 'contact']);
 const milliseconds = z
   .string()

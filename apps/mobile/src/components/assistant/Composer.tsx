@@ -9,13 +9,13 @@ import { useIsOnline } from '../../hooks/useAccount';
 import { useComposer } from '../../hooks/useAssistant';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { ACTION_TYPES, type ActionType } from '../../lib/drafts';
+import { MAX_MESSAGE_LENGTH } from '../../lib/drafts';
 import { Chip } from '../Chip';
 import { ChipRow } from '../ChipRow';
 import { IconButton } from '../IconButton';
 import { InputBox } from '../InputBox';
 import { Notice } from '../Notice';
 
-const MAX_MESSAGE_LENGTH = 2000;
 const MAX_INPUT_HEIGHT = 112;
 
 export function Composer() {

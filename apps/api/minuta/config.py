@@ -24,6 +24,7 @@ class Settings:
     trusted_proxy_count: int
 
     login_rate_limit: str
+    login_attempt_rate_limit: str
     login_address_rate_limit: str
     register_rate_limit: str
     password_reset_rate_limit: str
@@ -62,6 +63,7 @@ def load_settings() -> Settings:
         allowed_origins=env.list("ALLOWED_ORIGINS", []),
         trusted_proxy_count=env.int("TRUSTED_PROXY_COUNT", 0),
         login_rate_limit=read_rate_limit("LOGIN_RATE_LIMIT", "10 per 15 minutes"),
+        login_attempt_rate_limit=read_rate_limit("LOGIN_ATTEMPT_RATE_LIMIT", "30 per minute"),
         login_address_rate_limit=read_rate_limit("LOGIN_ADDRESS_RATE_LIMIT", "100 per 15 minutes"),
         register_rate_limit=read_rate_limit("REGISTER_RATE_LIMIT", "30 per hour"),
         password_reset_rate_limit=read_rate_limit("PASSWORD_RESET_RATE_LIMIT", "5 per hour"),

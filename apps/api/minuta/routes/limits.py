@@ -51,6 +51,12 @@ def limit_password_attempts(email: str) -> Iterator[None]:
             scope="password_by_address",
             deduct_when=_is_password_refusal,
         ),
+        # Refusals count only after their response, so this limit bounds simultaneous attempts.
+        limiter.shared_limit(
+            settings.login_attempt_rate_limit,
+            scope="attempts_by_email",
+            key_func=lambda: g.email_key,
+        ),
     ):
         yield
 

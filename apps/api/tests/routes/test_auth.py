@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import timedelta
 from unittest.mock import patch
 
@@ -95,6 +96,15 @@ def test_successful_logins_are_not_rate_limited(client):
     status_codes = {post_login(client, client.email).status_code for _ in range(12)}
 
     assert status_codes == {200}
+
+
+def test_attempts_past_login_attempt_rate_limit_get_429(app, client, monkeypatch):
+    settings = replace(app.config["SETTINGS"], login_attempt_rate_limit="2 per minute")
+    monkeypatch.setitem(app.config, "SETTINGS", settings)
+
+    status_codes = [post_login(client, client.email).status_code for _ in range(3)]
+
+    assert status_codes == [200, 200, 429]
 
 
 def test_logins_during_a_database_outage_are_not_rate_limited(client):

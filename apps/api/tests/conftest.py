@@ -1,7 +1,10 @@
 import hypothesis
 import pytest
+from sqlalchemy import delete
 
 from dev.sandbox import create_sandbox
+from minuta.extensions import db
+from minuta.models.processing import ProcessingJob
 from tests.support.api_client import create_signed_in_client
 
 pytest_plugins = ["tests.support.mail"]
@@ -34,6 +37,14 @@ def api_url(sandbox):
     """The URL of a gunicorn process on the same database and Redis keys as app."""
     with sandbox.run_api() as api:
         yield api.url
+
+
+@pytest.fixture
+def empty_job_queue(app):
+    """Delete the jobs of earlier tests, which a worker would claim before those of this test."""
+    with app.app_context():
+        db.session.execute(delete(ProcessingJob))
+        db.session.commit()
 
 
 @pytest.fixture

@@ -11,7 +11,7 @@ from minuta.models.bot_request import BotRequest
 from tests.support.bot import RequestedBot, run_dispatcher, serve_in_thread
 from tests.support.reviews import FIXTURE_DIRECTORY, list_segments
 
-pytestmark = pytest.mark.system
+pytestmark = [pytest.mark.system, pytest.mark.usefixtures("empty_job_queue")]
 
 SPOKEN_WORDS = "send the revised proposal on friday"
 

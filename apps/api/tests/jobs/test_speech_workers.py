@@ -10,6 +10,7 @@ from tests.support.audio import create_uploaded_meeting, patch_engine_method, tr
 from tests.support.reviews import get_meeting
 
 
+@pytest.mark.usefixtures("empty_job_queue")
 def test_meetings_worker_makes_an_uploaded_meeting_ready(sandbox, client):
     meeting = create_uploaded_meeting(client)
 

@@ -23,10 +23,7 @@ from tests.support.reviews import get_meeting
 THREE_PART_AUDIO = encode_samples(generate_noise(245))
 
 
-@pytest.fixture(autouse=True)
-def empty_queue(app):
-    requeue_jobs(app)
-    run_pending_jobs(app)
+pytestmark = pytest.mark.usefixtures("empty_job_queue")
 
 
 def claim_job(app):

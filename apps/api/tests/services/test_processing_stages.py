@@ -20,9 +20,7 @@ from tests.support.reviews import PROPOSAL_AAC, get_meeting, get_review, list_se
 TWO_PART_AUDIO = encode_samples(generate_noise(125))
 
 
-@pytest.fixture(autouse=True)
-def empty_queue(app):
-    run_pending_jobs(app)
+pytestmark = pytest.mark.usefixtures("empty_job_queue")
 
 
 def get_outcome(meeting):

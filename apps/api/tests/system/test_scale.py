@@ -8,7 +8,7 @@ from tests.support.audio import Upload, create_uploaded_meeting, download_audio
 from tests.support.remote_client import create_remote_client
 from tests.support.sockets import connect_socket, receive_event
 
-pytestmark = pytest.mark.system
+pytestmark = [pytest.mark.system, pytest.mark.usefixtures("empty_job_queue")]
 
 MEETING_COUNT = 6
 

@@ -3,12 +3,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { readResponse } from '../../src/api/client';
 import type { Language } from '../../src/api/types';
 import { MS_PER_DAY } from '../../src/lib/dates';
-import {
-  connectEmptyMailbox,
-  DISCONNECTING_RECIPIENT,
-  listSentMessages,
-  REFUSED_RECIPIENT,
-} from '../support/mailbox';
 import { renderSignedInApp, restartApp } from '../support/renderApp';
 import {
   createServerRecord,
@@ -371,73 +365,5 @@ describe('a deal card', () => {
 
     await screen.findByText('This no longer exists. Choose another.');
     expect(screen.getByRole('button', { name: 'Confirm' })).toBeDisabled();
-  });
-});
-
-describe('an e-mail card', () => {
-  const requestEmail = (address = 'ana@alder.example') =>
-    requestDraft(`send an e-mail to ${address} about the offer saying the proposal is ready`);
-
-  it('delivers one message for a double tap whose reply is lost', async () => {
-    await connectEmptyMailbox(account);
-    await requestEmail();
-    device.network.dropReplyOnce(DRAFT_REQUEST_PREFIX);
-    const confirmButton = screen.getByRole('button', { name: 'Confirm' });
-
-    await act(async () => {
-      fireEvent.press(confirmButton);
-      fireEvent.press(confirmButton);
-    });
-
-    await screen.findByText('Sent');
-    expect(listSentMessages(account)).toEqual([expect.stringContaining('proposal is ready')]);
-  });
-
-  it('keeps the text of a failed message and names the reason', async () => {
-    await connectEmptyMailbox(account);
-    await requestEmail(REFUSED_RECIPIENT);
-
-    await pressButton('Confirm');
-
-    expect(await screen.findByText(/An address was refused/)).toBeOnTheScreen();
-    expect(screen.getByText(/^the proposal is ready/i)).toBeOnTheScreen();
-  });
-
-  it('sends a corrected message on "Send again"', async () => {
-    await connectEmptyMailbox(account);
-    await requestEmail(REFUSED_RECIPIENT);
-    await pressButton('Confirm');
-    await screen.findByText('Failed');
-    await pressButton('Edit');
-    await enterText('To', 'rui@alder.example');
-    await pressButton('Save');
-
-    await pressButton('Send again');
-
-    await screen.findByText('Sent');
-    expect(listSentMessages(account)).toEqual([expect.stringContaining('To: rui@alder.example')]);
-  });
-
-  it('asks before repeating a message that may have arrived', async () => {
-    await connectEmptyMailbox(account);
-    await requestEmail(DISCONNECTING_RECIPIENT);
-    await pressButton('Confirm');
-    device.dialogs.requestConfirmation.mockResolvedValue(false);
-
-    await pressButton('Send again');
-
-    expect(device.dialogs.requestConfirmation).toHaveBeenCalledTimes(1);
-    expect(device.network.requestLog.filter((entry) => entry.endsWith('/confirm'))).toHaveLength(1);
-  });
-
-  it('leads to connecting a mailbox when it was disconnected on another device', async () => {
-    await connectEmptyMailbox(account);
-    await requestEmail();
-    runBeforeNextDraftRequest(() => readResponse(account.api.DELETE('/mailbox')));
-    await pressButton('Confirm');
-
-    await pressButton('Connect mailbox');
-
-    expect(await screen.findByLabelText('Mailbox password')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,6 @@
 """An SMTP server that requires STARTTLS and a password, and saves mail instead of relaying it."""
 
+import logging
 import time
 from asyncio import Server, get_running_loop
 from pathlib import Path
@@ -59,4 +60,6 @@ async def start_smtp_server(
             authenticator=check_password,
         )
 
+    # aiosmtpd warns about its own use of Session.login_data at every login.
+    logging.getLogger("mail.log").setLevel(logging.ERROR)
     return await get_running_loop().create_server(create_protocol, "127.0.0.1", port)

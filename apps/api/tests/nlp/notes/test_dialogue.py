@@ -108,3 +108,19 @@ def test_date_of_a_promised_reply_is_the_due_date_of_the_work(language, text, ex
     [step] = create_notes(text, language=language).steps
 
     assert (step.title, step.due_date) == (expected_title, THURSDAY)
+
+
+@pytest.mark.parametrize(
+    ("language", "question", "reply", "expected_title"),
+    [
+        ("en", "Who's going to tell the customer?", "I will.", "Tell the customer"),
+        ("pt", "Quem vai avisar o cliente?", "Eu aviso.", "Avisar o cliente"),
+        ("es", "¿Quién va a avisar al cliente?", "Yo le aviso.", "Avisar al cliente"),
+    ],
+)
+def test_speaker_who_answers_a_who_question_is_the_assignee(
+    language, question, reply, expected_title
+):
+    [step] = create_notes(("1", question), ("2", reply), language=language).steps
+
+    assert (step.title, step.assignee_speaker) == (expected_title, "2")

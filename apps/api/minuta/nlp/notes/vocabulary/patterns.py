@@ -11,6 +11,8 @@ CAPITALIZED_WORD = r"(?-i:[A-ZÀ-Ý]\w+)"
 NAME = rf"(?P<name>{CAPITALIZED_WORD}(?: {CAPITALIZED_WORD})?|^\w+)"
 WORD = r"\w+(?:['-]\w+)*"
 IN_QUESTION = r"(?=[^?]{0,200}\?)"
+# The verb has no object of its own: "a report to finish", but not "a plan to reduce costs".
+BEFORE_FINAL_VERB = rf"(?={WORD}(?: {DATE_MASK}|[,.;]|$))"
 # The rest of a clause that has no room for a verb after its article: " travel budget by Friday."
 SHORT_PHRASE = rf"(?: {WORD}){{1,3}}(?: {DATE_MASK}+)?(?:[,.;]|$)"
 

@@ -2,6 +2,7 @@
 
 from minuta.nlp.notes.vocabulary.base import ActionKind, Cue, VerbForm
 from minuta.nlp.notes.vocabulary.patterns import (
+    BEFORE_FINAL_VERB,
     CAPITALIZED_WORD,
     CLAUSE_START,
     DATE_MASK,
@@ -20,13 +21,13 @@ ADVERB = join_alternatives(rf"""
     actually|again|all|also|basically|both|certainly|definitely|each|first|just|kindly|maybe|now
     perhaps|personally|please|possibly|probably|quickly|really|still|then|together|{DATE_MASK}+
     at least|either|further|greatly|however|mainly|obviously|of course|simply|very much
-    (?:kind|sort) of|i (?:think|guess)|once again|therefore|eventually|gladly|jointly
+    (?:kind|sort) of|i (?:think|guess)|once again|therefore|gladly|jointly
 """)
 AUXILIARY = join_alternatives(r"""
     be able to|be sure to|get to|go ahead and|go (?:away |off )?and|have to|make sure (?:to|i|you)
     need to|remember to|try (?:to|and)|do is(?: to)?|feel free to|plan to|come(?: and)?(?! up)
     see if (?:i|we|you) can|continue to|aim to|take (?:an|the) action to|see (?:\w+ ){1,4}and
-    take (?:a (?:moment|minute)|a few minutes|(?:some |the )?time) to
+    take (?:a (?:moment|minute)|a few minutes|(?:some |the )?time) to|double(?= check)
 """)
 ADVERBS = rf"(?: {ADVERB}){{0,3}}"
 # The words that may separate a cue from its verb.
@@ -44,7 +45,8 @@ WILL = rf"{ADVERBS}(?:'ll| will| shall|{BE} (?:going to|gonna|planning to)| (?:p
 MUST = (
     rf"{ADVERBS}(?: needs? to| ha(?:ve|s) to|(?:'ve| have)? got(?: to|ta)| must|{BE} supposed to)"
 )
-PROMISED = r"(?:(?: has)? (?:agreed|offered|promised) to| said(?: that)? s?he(?:'d| would))"
+NOT_PAST = r"(?!.{0,100}\b(?:but|yesterday|last (?:week|month|year))\b)"
+PROMISED = rf"(?:(?: has)? (?:agreed|promised) to| said(?: that)? s?he(?:'d| would)){NOT_PAST}"
 IN_CHARGE = rf"(?:{BE}|{WILL} be) (?:in charge of|responsible for)"
 PROGRESSIVE = rf"{GAP}(?:be|start|keep|continue|take care of|handle){GAP}"
 YOU = r"you(?: two| guys| folks| all)?"
@@ -57,8 +59,10 @@ ROLE = join_alternatives(r"""
     c[efot]o|pm|vp|agency|bank|client|department|expert|person|team
 """)
 THIRD_PARTY = rf"(?<!think )(?:he|she|(?:the|my|our|their) (?:\w+ ){{0,2}}(?:{ROLE}))"
+GENERIC_SUBJECT = "(?:clients|customers|employees|students|users|visitors)"
 NAMED_PERSON = (
-    rf"(?:{CLAUSE_START}|(?:and|so|then|that(?:'s)?|think|also|but|okay|next \w+) )(?!the ){NAME}"
+    rf"(?:{CLAUSE_START}|(?:and|so|then|that(?:'s)?|think|also|but|okay|next \w+) )"
+    rf"(?!the |{GENERIC_SUBJECT} ){NAME}"
 )
 # The comma ends an apposition: "my assistant, Rui, will".
 SUBJECT = rf"(?:{THIRD_PARTY}|{NAMED_PERSON})(?: {CAPITALIZED_WORD})?,?"
@@ -114,8 +118,8 @@ SUGGESTION = join_alternatives(rf"""
     (?:{WE}|{YOU}) (?:may|might) (?:want|need) to|feel free to|(?:don't|do not) hesitate to
     {WOULD_BE_GOOD} (?:(?:for us )?to|if we(?: can| could)?)
     (?:suggest|propos|recommend)(?:e|ed)?(?: that)? (?:we|you)
-    (?:suggestion|recommendation) (?:is|would be) to
-    it{BE} (?:very )?(?:best|critical|essential|imperative|important) (?:to|that (?:we|you))
+    (?:suggestion|recommendation) (?:is|would be) to|{START}who{WILL}
+    it{BE} (?:very )?(?:critical|essential|imperative|important) (?:to|that (?:we|you))
 """)
 WOULD_LIKE = rf"(?:'d| would){ADVERBS} (?:like|love|appreciate)"
 WISH = rf"(?:i|we|and){ADVERBS}(?:{WOULD_LIKE}(?: the opportunity)?| want| just wanted) to"
@@ -145,7 +149,8 @@ CUES = [
     Cue(
         ActionKind.OFFER,
         VerbForm.INFINITIVE,
-        rf"i{ADVERBS}(?: have|'ve got) {BEFORE_DELIVERABLE}{PASSIVE_SUBJECT} to ",
+        rf"i{ADVERBS}(?: have|'ve got) {BEFORE_DELIVERABLE}{PASSIVE_SUBJECT} to "
+        + BEFORE_FINAL_VERB,
         needs_listed_verb=True,
     ),
     Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),
@@ -211,11 +216,17 @@ CUES = [
         rf"(?:action(?: item| point)?|task|to-?do) for {NAME}(?:[:,]| is to) ",
         needs_listed_verb=True,
     ),
+    Cue(
+        ActionKind.ASSIGNMENT,
+        VerbForm.INFINITIVE,
+        rf"(?:agreed|decided)(?: that)? {NAME} would{GAP}",
+        needs_listed_verb=True,
+    ),
     Cue(ActionKind.ASSIGNMENT, VerbForm.GERUND, rf"{SUBJECT}(?:{WILL}{PROGRESSIVE}|{IN_CHARGE} )"),
     Cue(
         ActionKind.REQUEST,
         VerbForm.INFINITIVE,
-        "(?:i|we) need (?=the |an answer|a decision)",
+        rf"(?:i|we){ADVERBS} need (?=the |an answer|a decision)",
         needs_future_date=True,
         implied_verb="provide",
     ),
@@ -265,12 +276,6 @@ CUES = [
         ActionKind.SUGGESTION,
         VerbForm.INFINITIVE,
         rf"{NAMED_PERSON} (?:can|could){GAP}",
-        needs_task_verb=True,
-    ),
-    Cue(
-        ActionKind.SUGGESTION,
-        VerbForm.INFINITIVE,
-        rf"(?:i|we) (?:may|might){GAP}",
         needs_task_verb=True,
     ),
     Cue(ActionKind.SUGGESTION, VerbForm.GERUND, "(?:suggest|propose|recommend) "),

@@ -63,7 +63,7 @@ ENGLISH = Vocabulary(
         (?<!wondering )(?<!mind )if(?! {POLITE_CONDITION})
         unless|suppose|supposing|imagine|assuming|in case|in theory|hypothetically|let's say
         (?:how(?: much| many| long)?|what|when|where|why|whether|before|after|until|once|so that)$
-        (?:maybe|perhaps|hopefully|hope)$
+        (?:maybe|perhaps|hopefully|hope|^do|did you say|why (?:do|should|would))$
     """),
     leading_conditions=compile_phrases("""
         (?:^|(?<=[,:;-] )|(?<=and |but )|(?<=so ))if [^,]{1,100}?(?=,| please| let (?:me|us) know)
@@ -124,7 +124,9 @@ ENGLISH = Vocabulary(
         ^(?:talk to you$|play|watch|get \w+ed$)|the floor$|your help$|if you need (?:\w+ )?help
         any (?:other |further )?questions|^keep(?! track| \w+ (?:posted|informed|updated))
         my regards|my (?:kids?|son|daughter|wife|husband|mum|mom|dad|parents|family|dog)
-        the (?:beach|gym)
+        the (?:beach|gym)|^check (?:it|this) out|^\w+ anything$|^(?:zoom|scroll) (?:in|out|up|down)
+        ^give (?:\w+ )?(?:an example|(?:a|another|a few more) minutes?)|my (?:point|thought)$
+        ^record (?:this|the) (?:call|meeting|session)|^(?:run|jump|hop) \w+ (?:another|my next)
     """),
     agenda_phrases=compile_phrases("""
         (?:discuss|go (?:over|through)|present|cover|review|(?:have|take) a look)(?!.* with )

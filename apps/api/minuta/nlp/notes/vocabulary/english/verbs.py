@@ -23,14 +23,14 @@ TASK_VERBS = DOCUMENT_VERBS | split_words("""
     invoice join meet message migrate negotiate notify obtain onboard order organise organize
     outline phone ping plan postpone prioritise prioritize rebook reconcile recruit redesign refund
     register remind renegotiate renew repair reply request reschedule research reserve resolve
-    respond rework schedule ship specify test text
+    respond rework schedule ship specify sync test text
 """)
 GENERAL_VERBS = split_words("""
     accept activate add address adjust allocate answer apply assist bring build change chat choose
     clean close comment connect consider continue copy cover cut decide defer delay delete describe
     design determine develop do download draw drop enable ensure enter execute export extend fill
     find focus follow get give handle help hold import improve include indicate integrate introduce
-    launch lead list log look make modify monitor move offer open participate pass pick place
+    launch lead list log look make modify monitor move offer open own participate pass pick place
     present proceed process produce propose provide pull push put raise reach read recommend record
     reduce refine release remove replace report return run save select set show sort speak start
     store study suggest take talk tell track train transfer visit work

@@ -2,6 +2,7 @@
 
 from minuta.nlp.notes.vocabulary.base import ActionKind, Cue, VerbForm
 from minuta.nlp.notes.vocabulary.patterns import (
+    BEFORE_FINAL_VERB,
     CLAUSE_START,
     DATE_MASK,
     IN_QUESTION,
@@ -39,11 +40,12 @@ NAMED_PERSON = rf"(?:{START}|(?:e|que) )(?:[oa] )?{NAME},?"
 SUBJECT = rf"(?:el[ae]|(?<!acho que )[oa] (?:{ROLE})|{NAMED_PERSON}){ADVERBS}"
 CAN = r"podem?|poderiam?|podiam?|conseguem?"
 MUST = r"(?:t[eê]m (?:de|que)|precisam?(?: de)?)"
+NOT_PAST = r"(?!.{0,100}\b(?:mas|ontem|passad[oa])\b)"
 IN_CHARGE = r"(?:de|encarregad[oa] de|encarregue de|responsável por)"
 PASSIVE = (
     rf"(?:{START}|(?:e|mas|que) )(?P<object>[oa]s?(?: (?!não |nunca |já )[\w-]+){{1,4}}?){ADVERBS}"
 )
-IS_IMPORTANT = "é (?:muito )?(?:essencial|fundamental|importante|melhor)"
+IS_IMPORTANT = "é (?:muito )?(?:essencial|fundamental|importante)"
 APPOINTMENT = r"(?=uma (?:\w+ )?(?:chamada|call|reunião|demonstração|conversa|entrevista|visita)\b)"
 AVAILABLE = r"(?:(?:tens|t[eê]m) (?:tempo|disponibilidade)|est(?:ás?|ão) (?:disponíve|livre)\w*)"
 
@@ -71,11 +73,13 @@ PROPOSAL = rf"(?:que tal|(?:podemos|(?:é|seria) possível|{AVAILABLE} para){IN_
 SUGGESTION = join_alternatives(rf"""
     podemos|podíamos|poderíamos|devemos|devíamos|deveríamos|devias|convém|(?:era|seria) bom
     (?:a gente|{YOU}) (?:pode|podia|deve|devia|deveria)|sugiro|proponho|{IS_IMPORTANT}
+    {START}quem vai
 """)
 WISH = "(?:quero|queria|gostaria de|gostava de)"
 ASSIGNMENT = join_alternatives(rf"""
     vai|vão|irá|irão|tem (?:de|que)|precisa(?: de)?|(?:fica|ficou) {IN_CHARGE}
-    (?:se encarrega|encarrega-se|trata|cuida) de|(?:disse|falou) que (?:ia|iria|vai)|prometeu
+    (?:se encarrega|encarrega-se|trata|cuida) de
+    (?:(?:disse|falou) que (?:ia|iria|vai)|prometeu){NOT_PAST}
 """)
 
 CUES = [
@@ -94,7 +98,8 @@ CUES = [
     Cue(
         ActionKind.OFFER,
         VerbForm.INFINITIVE,
-        rf"tenho (?P<object>(?:[oa]s?|uma?) {DELIVERABLE}s?(?: \w+){{0,2}}) (?:pa?ra|por) ",
+        rf"tenho (?P<object>(?:[oa]s?|uma?) {DELIVERABLE}s?(?: \w+){{0,2}}) (?:pa?ra|por) "
+        + BEFORE_FINAL_VERB,
         needs_listed_verb=True,
     ),
     Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),

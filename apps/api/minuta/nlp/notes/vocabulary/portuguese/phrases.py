@@ -84,7 +84,10 @@ PORTUGUESE = Vocabulary(
         ^(?:repetir|recapitular|explicar|mostrar|almoçar|jantar|comer|beber|passear|jogar|dar certo)
         ^(?:falar (?:sobre|d[eoa]s?|mais|um pouco)|passar (?:a palavra|ao?s? próxim\w+|ao|à))
         ^(?:fazer (?:uma pergunta|sentido|parte|anos)|pedir desculpas?|tirar férias|ver (?:que|bem))
-        ^trabalhar (?:com|em|para)|abraços?|beijos?|cumprimentos|^manter
+        ^trabalhar (?:com|de|em|para)|^\w+ (?:algo|alguma coisa)$
+        abraços?|beijos?|cumprimentos|^manter
+        ^dar (?:mais )?(?:um|uns) (?:exemplo|minut\w+)|^gravar (?:a|esta|essa) (?:reunião|chamada)
+        (?:o|meu) raciocínio$|^deixar (?:\w+ ){1,2}falar|^ver (?:como fica|no que dá)$
         ^(?:tomar|tirar) notas?|^(?:encerrar|terminar) a reunião
         se (?:você )?precisar(?:es)? de ajuda
         (?:meus?|minhas?) (?:filh[oa]s?|mãe|pais?|mulher|marido|família)|praia|o (?:jogo|filme)

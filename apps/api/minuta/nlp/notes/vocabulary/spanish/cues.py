@@ -2,6 +2,7 @@
 
 from minuta.nlp.notes.vocabulary.base import ActionKind, Cue, VerbForm
 from minuta.nlp.notes.vocabulary.patterns import (
+    BEFORE_FINAL_VERB,
     CLAUSE_START,
     DATE_MASK,
     IN_QUESTION,
@@ -38,7 +39,8 @@ SUBJECT = rf"(?:él|ella|(?<!creo que )(?:el|la) (?:{ROLE})|{NAMED_PERSON}){ADVE
 PASSIVE = (
     rf"(?:{START}|(?:y|pero|que) )(?P<object>{ARTICLE}(?: (?!no |nunca )[\w-]+){{1,4}}?){ADVERBS}"
 )
-IS_IMPORTANT = "es (?:muy )?(?:esencial|fundamental|importante|mejor)"
+NOT_PAST = r"(?!.{0,100}\b(?:pero|ayer|pasad[oa])\b)"
+IS_IMPORTANT = "es (?:muy )?(?:esencial|fundamental|importante)"
 APPOINTMENT = r"(?=una (?:\w+ )?(?:llamada|videollamada|reunión|demo|charla|entrevista|visita)\b)"
 AVAILABLE = r"(?:(?:tiene[sn]?|tenéis) (?:tiempo|disponibilidad)|está\w* (?:disponible|libre)s?)"
 
@@ -60,12 +62,12 @@ PLAN = r"(?:vamos a|quedamos en|acordamos|decidimos|hemos (?:decidido|acordado))
 PROPOSAL = rf"(?:podemos|(?:es|sería) posible|(?:te|os|les?) parece|{AVAILABLE} para){IN_QUESTION}"
 SUGGESTION = join_alternatives(f"""
     podemos|podríamos|deberíamos|deberías|habría que|conviene|sería bueno|sugiero|propongo
-    {IS_IMPORTANT}
+    {IS_IMPORTANT}|{START}quién va a
 """)
 WISH = "(?:quiero|quisiera|me gustaría)"
-ASSIGNMENT = join_alternatives("""
+ASSIGNMENT = join_alternatives(f"""
     van? a|tienen? que|deben?|se (?:encarga|ocupa)(?:rá)?n? de|qued[aó] en|es responsable de
-    dijo que (?:(?:iba|va) a|se (?:encarga|ocupa)(?:ba|ría)? de)|prometió
+    (?:dijo que (?:(?:iba|va) a|se (?:encarga|ocupa)(?:ba|ría)? de)|prometió){NOT_PAST}
 """)
 
 CUES = [
@@ -73,7 +75,7 @@ CUES = [
     Cue(
         ActionKind.COMMITMENT,
         VerbForm.FIRST_PERSON,
-        rf"(?:yo|te|os|les?|{START}{CLITIC}){GAP}",
+        rf"(?:yo|te|os|les?|(?:{START}|y ){CLITIC}){GAP}",
     ),
     Cue(ActionKind.COMMITMENT, VerbForm.FIRST_PERSON, rf"(?:{START}{BEFORE_OBJECT}|(?=\w+ré\b))"),
     Cue(
@@ -85,7 +87,8 @@ CUES = [
     Cue(
         ActionKind.OFFER,
         VerbForm.INFINITIVE,
-        rf"tengo (?P<object>(?:{ARTICLE}|una?) {DELIVERABLE}s?(?: \w+){{0,2}}) (?:por|que) ",
+        rf"tengo (?P<object>(?:{ARTICLE}|una?) {DELIVERABLE}s?(?: \w+){{0,2}}) (?:por|que) "
+        + BEFORE_FINAL_VERB,
         needs_listed_verb=True,
     ),
     Cue(ActionKind.OFFER, VerbForm.INFINITIVE, OFFER + GAP),

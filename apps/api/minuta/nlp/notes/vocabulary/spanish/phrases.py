@@ -92,7 +92,9 @@ SPANISH = Vocabulary(
         ^(?:hablar (?:sobre|del?|más|un poco)|pasar (?:la palabra|al|a la)|dejar|acabar de)
         ^(?:hacer (?:una pregunta|falta|calor|frío|una? (?:mes|año|semana|rato|día))|pedir perdón)
         ^(?:dar (?:las gracias|la bienvenida|igual|la impresión|cuenta)|preguntar si$|presentar a)
-        ^trabajar (?:con|para)|^pedir disculpas|abrazos?|besos?|saludos?|^mantener
+        ^trabajar (?:con|desde|para)|^\w+ algo$|^pedir disculpas|abrazos?|besos?|saludos?|^mantener
+        ^(?:dar|poner) un(?:os)? (?:ejemplo|minut\w+)|^grabar (?:la|esta) (?:reunión|llamada|sesión)
+        ^terminar (?:la|mi) idea$
         ^tomar notas?|^(?:levantar|terminar) la (?:reunión|sesión)|si necesita[sn]? ayuda
         mis? (?:hij[oa]s?|madre|padres?|mujer|marido|familia)|playa|el partido|la película
     """),

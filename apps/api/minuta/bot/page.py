@@ -64,7 +64,7 @@ class ChromiumCallPage:
     def save_audio(self) -> bool:
         return self._capture.save_audio()
 
-    def wait(self, seconds: float) -> None:
+    def wait_seconds(self, seconds: float) -> None:
         # Unlike time.sleep, this lets Playwright deliver events to the navigation guard.
         with convert_playwright_errors("wait"):
             self._page.wait_for_timeout(seconds * 1000)

@@ -52,7 +52,7 @@ class CallPage(Protocol):
     def save_audio(self) -> bool:
         """Write the audio since the previous call to disk, and return whether it has sound."""
 
-    def wait(self, seconds: float) -> None: ...
+    def wait_seconds(self, seconds: float) -> None: ...
 
 
 class BotController(Protocol):
@@ -108,7 +108,7 @@ class BotStateMachine:
         self._controller = controller
         self._get_time = get_time
 
-    def run(self) -> BotFailure | None:
+    def attend_call(self) -> BotFailure | None:
         """Join and record the call.
 
         Returns None when there is a recording to keep, or when the controller stopped the bot
@@ -131,7 +131,7 @@ class BotStateMachine:
             if snapshot.state is PageState.UNKNOWN:
                 self._page.accept_prompts()
                 self._page.submit_join_form()
-            self._page.wait(POLL_INTERVAL_SECONDS)
+            self._page.wait_seconds(POLL_INTERVAL_SECONDS)
         return None
 
     def _record_call(self) -> BotFailure | None:
@@ -148,7 +148,7 @@ class BotStateMachine:
         deadline = self._get_time() + MAX_RECORDING_SECONDS
         while self._controller.should_continue():
             self._page.accept_prompts()
-            self._page.wait(POLL_INTERVAL_SECONDS)
+            self._page.wait_seconds(POLL_INTERVAL_SECONDS)
             snapshot = self._page.read_snapshot()
             now = self._get_time()
             activity.record_poll(now, snapshot.has_other_participants, self._page.save_audio())

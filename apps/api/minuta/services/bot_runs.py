@@ -38,7 +38,7 @@ def run_bot(owner_id: UUID, request_id: UUID, open_page: PageOpener) -> None:
 def _attend_call(claim: BotClaim, open_page: PageOpener) -> BotFailure | None:
     try:
         with open_page(claim.target, claim.audio_file) as page:
-            return BotStateMachine(page, claim).run()
+            return BotStateMachine(page, claim).attend_call()
     except NotFoundError:
         raise
     except Exception:

@@ -52,7 +52,7 @@ def sync_mailbox(owner_id: UUID) -> None:
                 return
             mailbox.is_sync_requested = False
             mailbox.lease_expires_at = transaction.now + LEASE_DURATION
-        _MailboxSync(owner_id, mailbox.id, ZoneInfo(transaction.owner.time_zone)).run(mailbox)
+        _MailboxSync(owner_id, mailbox.id, ZoneInfo(transaction.owner.time_zone)).run_sync(mailbox)
 
 
 @dataclass(frozen=True)
@@ -63,7 +63,7 @@ class _MailboxSync:
     mailbox_id: UUID
     time_zone: ZoneInfo
 
-    def run(self, mailbox: Mailbox) -> None:
+    def run_sync(self, mailbox: Mailbox) -> None:
         # An unexpected exception also releases the lease and shows as a failed sync.
         error_code: MailErrorCode | None = MailErrorCode.SERVER_ERROR
         try:

@@ -134,4 +134,4 @@ def test_wait_raises_browser_error_when_the_page_is_closed(open_client, page):
     page.close()
 
     with pytest.raises(BrowserError):
-        call_page.wait(1)
+        call_page.wait_seconds(1)

@@ -28,7 +28,9 @@ class FakeController:
 
 
 def run_machine(page, controller=None):
-    return BotStateMachine(page, controller or FakeController(), lambda: page.elapsed_seconds).run()
+    return BotStateMachine(
+        page, controller or FakeController(), lambda: page.elapsed_seconds
+    ).attend_call()
 
 
 def test_submits_the_join_form():

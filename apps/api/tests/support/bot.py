@@ -64,7 +64,7 @@ class FakeCallPage:
             self._audio_file.write_bytes(b"audio")
         return self.has_sound
 
-    def wait(self, seconds):
+    def wait_seconds(self, seconds):
         self.elapsed_seconds += seconds
 
 

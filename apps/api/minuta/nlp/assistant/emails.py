@@ -65,9 +65,9 @@ def _split_at_recipients(request: Request) -> tuple[str, list[Mention], str]:
 def _skip_instruction(request: Request) -> int:
     """Return the index after the words that ask for an e-mail: "please send a quick e-mail"."""
     text, email = request.unquoted_text, request.vocabulary.email
-    start = request.vocabulary.preambles.skip(text)
+    start = request.vocabulary.preambles.skip_phrases(text)
     verb = email.verbs.find(text, start)
-    return email.fillers.skip(text, verb.end() if verb else start)
+    return email.fillers.skip_phrases(text, verb.end() if verb else start)
 
 
 def _strip_fillers(content: str, email: EmailVocabulary) -> str:

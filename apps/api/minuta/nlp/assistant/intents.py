@@ -157,5 +157,5 @@ def _has_due_day(request: Request) -> bool:
 
 def _has_refusal(text: str, vocabulary: Vocabulary) -> bool:
     # "Don't forget" has the words of a refusal and the opposite meaning.
-    text = vocabulary.task.indirect_cues.blank(text)
+    text = vocabulary.task.indirect_cues.blank_phrases(text)
     return bool(vocabulary.negations.find(text) or vocabulary.cancellations.find(text))

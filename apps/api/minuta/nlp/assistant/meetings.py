@@ -26,7 +26,7 @@ def parse_meeting(request: Request) -> Action:
     text = _extract_start(action, request)
     text = _extract_duration(action, request, text)
     text = _extract_call_url(action, text, request.vocabulary)
-    text = request.vocabulary.meeting.containers.blank(text)
+    text = request.vocabulary.meeting.containers.blank_phrases(text)
 
     mentions = find_mentions_by_type(request, text)
     set_reference(action, "project_id", mentions["project"])

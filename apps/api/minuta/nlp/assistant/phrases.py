@@ -44,14 +44,14 @@ class Phrases:
         end = len(text.rstrip(SEPARATORS))
         return next((match for match in self.find_all(text) if match.end() == end), None)
 
-    def skip(self, text: str, start: int = 0) -> int:
+    def skip_phrases(self, text: str, start: int = 0) -> int:
         """Return the index after the consecutive phrases that follow the index start."""
         while match := self.match(text, start):
             start = match.end()
         return start
 
     def strip_start(self, text: str) -> str:
-        return text[self.skip(text) :]
+        return text[self.skip_phrases(text) :]
 
     def strip_end(self, text: str) -> str:
         for match in reversed(list(self.find_all(text))):
@@ -60,7 +60,7 @@ class Phrases:
             text = text[: match.start()]
         return text
 
-    def blank(self, text: str) -> str:
+    def blank_phrases(self, text: str) -> str:
         for match in self.find_all(text):
             text = blank_span(text, *match.span())
         return text

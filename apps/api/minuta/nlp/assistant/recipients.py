@@ -56,7 +56,9 @@ class RecipientReader:
         return recipient if is_known and is_list_item else None
 
     def _read_recipient(self, start: int, is_unknown_name_allowed: bool) -> Mention | None:
-        start = skip_separators(self._text, self._vocabulary.honorifics.skip(self._text, start))
+        start = skip_separators(
+            self._text, self._vocabulary.honorifics.skip_phrases(self._text, start)
+        )
         if recipient := self._read_address(start) or self._read_contact(start):
             return self._apply_possession(recipient)
         return self._read_unknown_name(start) if is_unknown_name_allowed else None
@@ -89,7 +91,9 @@ class RecipientReader:
         return None if self._find_surname_end(contact.end) > contact.end else contact
 
     def _read_unknown_name(self, start: int) -> Mention | None:
-        name_start = skip_separators(self._text, self._email.possessives.skip(self._text, start))
+        name_start = skip_separators(
+            self._text, self._email.possessives.skip_phrases(self._text, start)
+        )
         word = WORD.match(self._request.undated_text, name_start)
         if word is None or self._is_list_end(start) or self._is_function_word(word[0]):
             return None

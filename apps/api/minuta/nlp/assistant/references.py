@@ -72,7 +72,7 @@ def _find_typed_mentions(
             replace(
                 mention,
                 start=leading_noun.start() if leading_noun else mention.start,
-                end=type_nouns.skip(text, mention.end),
+                end=type_nouns.skip_phrases(text, mention.end),
                 records=open_records or mention.records,
             )
         )

@@ -69,7 +69,7 @@ def _find_boundaries(message: Request) -> list[Boundary]:
     boundaries: list[Boundary] = []
     for start in sorted(starts):
         if not boundaries or start >= boundaries[-1].end:
-            end = conjunctions.skip(text, start)
+            end = conjunctions.skip_phrases(text, start)
             boundaries.append(Boundary(start, skip_separators(text, end), end > start))
     return boundaries[:MAX_BOUNDARY_COUNT]
 

@@ -96,10 +96,10 @@ def _blank_instruction(text: str, vocabulary: Vocabulary) -> str:
         return blank_span(text, 0, cue.end())
     if cue:
         text = blank_span(text, *cue.span())
-    title_start = vocabulary.preambles.skip(text)
+    title_start = vocabulary.preambles.skip_phrases(text)
     if task.containers.find(text):
-        text = task.containers.blank(text)
-        title_start = vocabulary.creation_verbs.skip(text, title_start)
+        text = task.containers.blank_phrases(text)
+        title_start = vocabulary.creation_verbs.skip_phrases(text, title_start)
     return blank_span(text, 0, title_start)
 
 
